@@ -1,0 +1,4 @@
+export { AppShell as default } from '@/AppShell';
+
+// Home lies beneath any screen that a link opens.
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { ClassTabs as default } from '@/features/classes/ClassTabs';

@@ -1,0 +1,1 @@
+export { StudentsTab as default } from '@/features/students/StudentsTab';

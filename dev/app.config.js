@@ -1,0 +1,9 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Çetele',
+  slug: 'cetele-dev',
+  version,
+  platforms: ['web'],
+  web: { bundler: 'metro', output: 'single' },
+};

@@ -1,0 +1,3 @@
+import type { BackupDevices } from '@/lib/device/backup/types';
+
+export const browserBackup: BackupDevices = {};

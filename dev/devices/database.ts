@@ -1,0 +1,33 @@
+import type { SqlDriver } from '@/lib/db/database';
+import { openSqlite } from '@/lib/device/core/sqlite';
+import { UserError } from '@/lib/errors';
+
+declare global {
+  interface Window {
+    /** Runs SQL on the app's database, from the console or a test. */
+    sql: SqlDriver['all'];
+  }
+}
+
+let isOnlyTab = false;
+
+/** Takes a lock that lasts as long as this tab. */
+function claimTab(): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request('cetele-database', { signal: AbortSignal.timeout(3000) }, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+/** The real SQLite, which a browser lets only one tab open. */
+export async function openBrowserDatabase(): Promise<SqlDriver> {
+  isOnlyTab ||= await claimTab();
+  if (!isOnlyTab) throw new UserError('Çetele is open in another tab. Close that tab, then try again.');
+  const driver = await openSqlite();
+  window.sql = (sql, params = []) => driver.all(sql, params);
+  return driver;
+}

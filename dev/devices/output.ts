@@ -1,0 +1,3 @@
+import type { OutputDevices } from '@/lib/device/output/types';
+
+export const browserOutput: OutputDevices = {};

@@ -1,0 +1,3 @@
+import type { ReadingDevices } from '@/lib/device/reading/types';
+
+export const browserReading: ReadingDevices = {};

@@ -1,0 +1,111 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/hooks/useLayout';
+import { goBack } from '@/lib/navigation';
+import { colors, PAGE_MAX_WIDTH, space } from '@/theme/tokens';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Text } from './Text';
+
+/** The page colour, clear of the notch and the home bar. */
+export function PageFrame({ children }: { children: ReactNode }): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.frame,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  /** One muted line of context. */
+  subtitle?: string;
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+export function PageHeader({ title, subtitle, actions, onBack = goBack }: HeaderProps): ReactElement {
+  const { gutter } = useLayout();
+  return (
+    <View style={[styles.column, styles.header, { paddingHorizontal: gutter - 14 }]}>
+      <IconButton icon="arrow-left" label={t`Back`} color="text" onPress={onBack} />
+      <View style={layout.fill}>
+        {!!title && (
+          <Text variant="title" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+interface BodyProps {
+  /** False where the content is a list, which scrolls and pads itself. */
+  scroll?: boolean;
+  /** The main action, kept low on the screen. Give its buttons `grow`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function PageBody({ scroll = true, footer, children }: BodyProps): ReactElement {
+  const sides = { paddingHorizontal: useLayout().gutter };
+  return (
+    <View style={layout.fill}>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={[styles.column, styles.content, sides]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.column, layout.fill]}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={styles.footer}>
+          <View style={[styles.column, layout.wrap, sides]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function Page({ scroll, footer, children, ...header }: HeaderProps & BodyProps): ReactElement {
+  return (
+    <PageFrame>
+      <PageHeader {...header} />
+      <PageBody scroll={scroll} footer={footer}>
+        {children}
+      </PageBody>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingVertical: space.xs },
+  content: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  footer: {
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.softBorder,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,165 @@
+import { memo, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/hooks/useLayout';
+import { colors } from '@/theme/tokens';
+import { layout } from '../layout';
+import { type Span, useVisibleSpan } from './useVisibleSpan';
+
+/** The columns to draw, and how wide each is. The lead is drawn before them while `first` is 0. */
+export interface ColumnSpan extends Span {
+  width: number;
+}
+
+interface Props<R> {
+  rows: readonly R[];
+  keyOf: (row: R) => string;
+  rowHeight: number;
+  pinnedWidth: number;
+  columnCount: number;
+  /** Columns widen from this to use the screen. */
+  minColumnWidth: number;
+  /** The width of what scrolls before the first column. */
+  leadWidth?: number;
+  corner: ReactNode;
+  /** Keep these three stable, and a row is drawn again only when its own object changes. */
+  renderHeads: (columns: ColumnSpan) => ReactNode;
+  renderPinned: (row: R) => ReactNode;
+  renderCells: (row: R, columns: ColumnSpan) => ReactNode;
+}
+
+interface StripProps<R, C> {
+  row: R;
+  columns: C;
+  top: number;
+  left: number;
+  height: number;
+  render: (row: R, columns: C) => ReactNode;
+}
+
+function PlainStrip<R, C>({ row, columns, top, left, height, render }: StripProps<R, C>): ReactElement {
+  return <View style={[styles.strip, { top, left, height }]}>{render(row, columns)}</View>;
+}
+const Strip = memo(PlainStrip) as typeof PlainStrip;
+
+const MAX_COLUMN_WIDTH = 180;
+
+/**
+ * An edge-to-edge table with pinned heads and first column, drawn only where it is seen.
+ * Names and cells share one vertical scroller, so a row can never slip against its name.
+ */
+export function PinnedGrid<R>(props: Props<R>): ReactElement {
+  const { rows, keyOf, rowHeight, pinnedWidth, columnCount, minColumnWidth, leadWidth = 0 } = props;
+  const { corner, renderHeads, renderPinned, renderCells } = props;
+  const screen = useLayout();
+  const insets = useSafeAreaInsets();
+  const headScroller = useRef<ScrollView>(null);
+
+  const viewport = screen.width - insets.left - insets.right - pinnedWidth;
+  const width = Math.max(
+    minColumnWidth,
+    Math.min(MAX_COLUMN_WIDTH, Math.floor((viewport - leadWidth) / columnCount)),
+  );
+  const [down, scrollDown] = useVisibleSpan({
+    count: rows.length,
+    size: rowHeight,
+    viewport: screen.height,
+    lead: 0,
+    spare: 10,
+  });
+  const [{ first, end }, scrollAcross] = useVisibleSpan({
+    count: columnCount,
+    size: width,
+    viewport,
+    lead: leadWidth,
+    spare: 2,
+  });
+
+  const columns = useMemo(() => ({ first, end, width }), [first, end, width]);
+  const heads = useMemo(() => renderHeads(columns), [renderHeads, columns]);
+  const left = first === 0 ? 0 : leadWidth + first * width;
+  const size = { width: leadWidth + columnCount * width, height: rows.length * rowHeight };
+  const shown = rows.slice(down.first, down.end);
+  const topOf = (index: number): number => (down.first + index) * rowHeight;
+
+  return (
+    <View style={styles.grid}>
+      <View style={styles.head}>
+        <View style={[styles.pinned, { width: pinnedWidth }]}>{corner}</View>
+        <ScrollView
+          ref={headScroller}
+          horizontal
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+        >
+          <View style={[styles.across, { width: size.width, paddingLeft: left }]}>{heads}</View>
+        </ScrollView>
+      </View>
+      <ScrollView
+        testID="grid-rows"
+        scrollEventThrottle={1}
+        onScroll={({ nativeEvent }) => scrollDown(nativeEvent.contentOffset.y)}
+        contentContainerStyle={styles.across}
+      >
+        <View style={[styles.pinned, { width: pinnedWidth, height: size.height }]}>
+          {shown.map((row, index) => (
+            <Strip
+              key={keyOf(row)}
+              row={row}
+              columns={null}
+              top={topOf(index)}
+              left={0}
+              height={rowHeight}
+              render={renderPinned}
+            />
+          ))}
+        </View>
+        <ScrollView
+          testID="grid-columns"
+          horizontal
+          bounces={false}
+          tabIndex={0}
+          style={layout.fill}
+          contentContainerStyle={size}
+          scrollEventThrottle={1}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            headScroller.current?.scrollTo({ x: contentOffset.x, animated: false });
+            scrollAcross(contentOffset.x);
+          }}
+        >
+          {shown.map((row, index) => (
+            <Strip
+              key={keyOf(row)}
+              row={row}
+              columns={columns}
+              top={topOf(index)}
+              left={left}
+              height={rowHeight}
+              render={renderCells}
+            />
+          ))}
+        </ScrollView>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, backgroundColor: colors.card },
+  head: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.wash,
+  },
+  across: { flexDirection: 'row' },
+  pinned: { borderRightWidth: 1, borderColor: colors.fieldBorder },
+  strip: {
+    position: 'absolute',
+    right: 0,
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.softBorder,
+  },
+});

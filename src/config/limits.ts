@@ -1,0 +1,26 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  className: 40,
+  subject: 60,
+  schoolNo: 10,
+  personName: 60,
+  title: 200,
+  description: 1000,
+  studentsPerImport: 80,
+  studentsPerClass: 200,
+  criteria: 40,
+  levels: 10,
+  points: 1000,
+  maxScore: 1000,
+  taskSteps: 12,
+  planWeeks: 40,
+  periodsPerDay: 12,
+  note: 20_000,
+  fileBytes: 20 * MB,
+  unpackedBytes: 100 * MB,
+  fileRows: 20_000,
+  fileColumns: 200,
+  pdfPages: 200,
+  backupBytes: 150 * MB,
+} as const;

@@ -1,0 +1,69 @@
+import { t } from '@lingui/core/macro';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { Db, Statement, Work } from '@/lib/db/database';
+import { toastError } from '@/lib/toast';
+import { useServices } from './useServices';
+
+/** Runs one transaction. On failure it tells the teacher and gives null. */
+export type Write = <T>(work: Work<T>) => Promise<{ value: T } | null>;
+
+/** Shows `change` under `key` at once and saves one statement. On failure it shows what is stored again. */
+export type QuickWrite = <T>(
+  key: QueryKey,
+  change: (data: T) => T,
+  build: (db: Db) => Statement,
+) => Promise<boolean>;
+
+function reportFailure(error: unknown): void {
+  toastError(error, t`Couldn't save. That change was not made.`);
+}
+
+export function useWrite(): Write {
+  const { database, queryClient } = useServices();
+  return useCallback<Write>(
+    async (work) => {
+      try {
+        const value = await database.write(work);
+        void queryClient.invalidateQueries();
+        return { value };
+      } catch (error) {
+        reportFailure(error);
+        return null;
+      }
+    },
+    [database, queryClient],
+  );
+}
+
+/** For taps in a lesson: nothing is read back, and other screens refresh when next shown. */
+export function useQuickWrite(): QuickWrite {
+  const { database, devices, queryClient } = useServices();
+  return useCallback<QuickWrite>(
+    async (queryKey, change, build) => {
+      const saving = database.writeOne(build);
+      const reread = (): Promise<void> => queryClient.invalidateQueries({ queryKey, exact: true });
+      const wasReading = queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
+      const hash = hashKey(queryKey);
+
+      queryClient.setQueryData<Parameters<typeof change>[0]>(queryKey, (data) => data && change(data));
+      void queryClient.invalidateQueries({
+        predicate: (query) => query.queryHash !== hash,
+        refetchType: 'none',
+      });
+      // A read that was already waiting would come back without this change.
+      if (wasReading) void reread();
+      devices.tick();
+
+      try {
+        await saving;
+        return true;
+      } catch (error) {
+        reportFailure(error);
+        await reread();
+        return false;
+      }
+    },
+    [database, devices, queryClient],
+  );
+}

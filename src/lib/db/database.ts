@@ -1,0 +1,71 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. */
+export interface SqlDriver {
+  exec: (script: string) => Promise<void>;
+  run: (sql: string, params: SqlValue[]) => Promise<void>;
+  all: (sql: string, params: SqlValue[]) => Promise<SqlValue[][]>;
+}
+
+/** What a repository function queries. It is valid only inside the call that handed it out. */
+export type Db = SqliteRemoteDatabase;
+export type Work<T> = (db: Db) => Promise<T>;
+
+/** A statement that is built but has not run. */
+export interface Statement {
+  run: () => Promise<unknown>;
+}
+
+/** All work waits in one queue, in the order asked. Never call these from inside one another. */
+export interface Database {
+  /** No write runs between the queries of one read. */
+  read: <T>(work: Work<T>) => Promise<T>;
+  /** One transaction. */
+  write: <T>(work: Work<T>) => Promise<T>;
+  /** A single statement, which is atomic without BEGIN and COMMIT. */
+  writeOne: (build: (db: Db) => Statement) => Promise<void>;
+  /** Rewrites the file, so that nothing deleted stays in it. */
+  compact: () => Promise<void>;
+  onWrite: (listener: () => void) => () => void;
+}
+
+export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  await driver.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;');
+  await migrate(driver);
+
+  const db = drizzle(async (sql, params, method) => {
+    if (method === 'run') return driver.run(sql, params).then(() => ({ rows: [] }));
+    const rows = await driver.all(sql, params);
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+
+  const listeners = new Set<() => void>();
+  let last: Promise<unknown> = Promise.resolve();
+
+  function enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const result = last.then(job);
+    last = result.catch(() => {});
+    return result;
+  }
+
+  async function enqueueWrite<T>(job: () => Promise<T>): Promise<T> {
+    const result = await enqueue(job);
+    listeners.forEach((listener) => listener());
+    return result;
+  }
+
+  return {
+    read: (work) => enqueue(() => work(db)),
+    write: (work) => enqueueWrite(() => inTransaction(driver, () => work(db))),
+    writeOne: (build) => enqueueWrite(async () => void (await build(db).run())),
+    compact: () => enqueue(() => driver.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
+    onWrite: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { BackupDevices } from './types';
+
+export const phoneBackup: BackupDevices = {};

@@ -1,0 +1,3 @@
+import type { OutputDevices } from './types';
+
+export const phoneOutput: OutputDevices = {};

@@ -1,0 +1,3 @@
+import type { ReadingDevices } from './types';
+
+export const phoneReading: ReadingDevices = {};
