@@ -1,3 +1,5 @@
 import type { ReadingDevices } from './types';
 
-export const phoneReading: ReadingDevices = {};
+export const phoneReading: ReadingDevices = {
+  pickFile: async (maxBytes) => (await import('./pickFile')).pickFile(maxBytes),
+};

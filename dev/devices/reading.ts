@@ -1,3 +1,0 @@
-import type { ReadingDevices } from '@/lib/device/reading/types';
-
-export const browserReading: ReadingDevices = {};
