@@ -1,3 +1,0 @@
-import type { OutputDevices } from '@/lib/device/output/types';
-
-export const browserOutput: OutputDevices = {};
