@@ -1,4 +1,5 @@
 import type { TextSize } from '@/theme/type';
+import type { DriveProblem } from './drive/problems';
 import type { Language } from './i18n';
 import { createStore, type Store } from './store';
 
@@ -10,17 +11,27 @@ export interface Settings {
   driveConnected: boolean;
   autoBackup: boolean;
   lastBackupAt: number | null;
+  /** When the oldest change that no backup holds was made. */
+  changedSince: number | null;
+  backupQueued: boolean;
+  /** The file that the queued backup has tried to send, for as long as the data stays the same. */
+  backupAttempt: { fileId: string; createdAt: number } | null;
+  driveProblem: DriveProblem | null;
   /** Whether an export has already asked for the school's names. */
   askedForNames: boolean;
 }
 
-const DEFAULTS: Settings = {
+export const DEFAULTS: Settings = {
   locale: 'system',
   textSize: 'normal',
   appLock: false,
   driveConnected: false,
   autoBackup: true,
   lastBackupAt: null,
+  changedSince: null,
+  backupQueued: false,
+  backupAttempt: null,
+  driveProblem: null,
   askedForNames: false,
 };
 
