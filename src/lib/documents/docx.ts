@@ -1,0 +1,138 @@
+import {
+  Document,
+  type IContext,
+  type ISectionOptions,
+  type IXmlableObject,
+  Packer,
+  Paragraph,
+  Table,
+  TableBorders,
+  TableCell,
+  TableRow,
+  TextRun,
+} from 'docx';
+import { sum } from '@/lib/collections';
+import { paper, paperSize } from '@/theme/paper';
+import { cellStyleId, styleId, twips, wordStyles } from './docxStyles';
+import { type Box, type Grid, LOOKS, type Page, type Part, type Row } from './page';
+import { printable } from './plainText';
+import { mapInSteps, type OnProgress } from './steps';
+
+const RULE = { style: 'single', size: paper.rule * 8, color: paper.ruleColor } as const;
+const BORDERS = {
+  top: RULE,
+  bottom: RULE,
+  left: RULE,
+  right: RULE,
+  insideHorizontal: RULE,
+  insideVertical: RULE,
+};
+
+/** Most cells of a sheet are alike. One of these stands for them all, and is converted once. */
+class SharedCell extends TableCell {
+  private converted: IXmlableObject | undefined;
+
+  override prepForXml(context: IContext): IXmlableObject | undefined {
+    return (this.converted ??= super.prepForXml(context));
+  }
+}
+
+function paragraph(text: string, style: string): Paragraph {
+  const lines = text ? text.split('\n') : [];
+  const children = lines.map((line, index) => new TextRun({ text: line, break: index ? 1 : 0 }));
+  return new Paragraph({ style, children });
+}
+
+function fixedTable(widths: number[], rows: TableRow[], isRuled: boolean): Table {
+  return new Table({
+    rows,
+    layout: 'fixed',
+    columnWidths: widths.map(twips),
+    width: { size: sum(widths.map(twips)), type: 'dxa' },
+    margins: { left: 0, right: 0 },
+    borders: isRuled ? BORDERS : TableBorders.NONE,
+  });
+}
+
+function grid({ density, widths, head, rows }: Grid, shared: Map<string, TableCell>): Table {
+  function newCell({ text, look, column, across, down }: Box): TableCell {
+    const { shade } = LOOKS[look];
+    return new SharedCell({
+      children: [paragraph(text, cellStyleId(density, look))],
+      width: { size: sum(widths.slice(column, column + (across ?? 1)).map(twips)), type: 'dxa' },
+      verticalAlign: 'center',
+      columnSpan: across,
+      rowSpan: down,
+      textDirection: look === 'turned' ? 'btLr' : undefined,
+      shading: shade ? { type: 'clear', fill: paper[shade] } : undefined,
+    });
+  }
+  function sharedCell(box: Box): TableCell {
+    const key = `${density} ${box.look} ${widths[box.column]} ${box.text}`;
+    if (!shared.has(key)) shared.set(key, newCell(box));
+    return shared.get(key) as TableCell;
+  }
+  const row = ({ height, boxes }: Row, isHead: boolean): TableRow =>
+    new TableRow({
+      children: boxes.map(isHead ? newCell : sharedCell),
+      height: { value: twips(height - paper.rule), rule: 'atLeast' },
+      tableHeader: isHead || undefined,
+    });
+  return fixedTable(
+    widths,
+    [...head.map((titles) => row(titles, true)), ...rows.map((cells) => row(cells, false))],
+    true,
+  );
+}
+
+function signatures(sides: string[][], width: number): Table {
+  const children = sides.map(
+    (side) => new TableCell({ children: [paragraph(side.join('\n'), styleId('signature'))] }),
+  );
+  return fixedTable([width / 2, width / 2], [new TableRow({ children, cantSplit: true })], false);
+}
+
+function section({ landscape, parts }: Page, shared: Map<string, TableCell>): ISectionOptions {
+  function draw(part: Part): Paragraph | Table {
+    switch (part.kind) {
+      case 'text':
+        return paragraph(part.text, styleId(part.style));
+      case 'gap':
+        return paragraph('', styleId('gap'));
+      case 'grid':
+        return grid(part, shared);
+      case 'signatures':
+        return signatures(part.sides, paperSize(landscape).width - 2 * paper.margin);
+    }
+  }
+  // The library takes the upright size and turns it itself.
+  const { width, height } = paperSize(false);
+  const margin = twips(paper.margin);
+  return {
+    children: parts.map(draw),
+    properties: {
+      page: {
+        size: {
+          width: twips(width),
+          height: twips(height),
+          orientation: landscape ? 'landscape' : 'portrait',
+        },
+        margin: { top: margin, right: margin, bottom: margin, left: margin, header: 0, footer: 0 },
+      },
+    },
+  };
+}
+
+export async function toDocx(title: string, pages: Page[], onProgress?: OnProgress): Promise<Uint8Array> {
+  const shared = new Map<string, TableCell>();
+  const sections = await mapInSteps(pages, (page) => section(page, shared), onProgress);
+  const author = 'Çetele';
+  const file = new Document({
+    title: printable(title),
+    creator: author,
+    lastModifiedBy: author,
+    styles: wordStyles(),
+    sections,
+  });
+  return new Uint8Array(await Packer.toArrayBuffer(file));
+}
