@@ -8,11 +8,13 @@ import { useServices } from './useServices';
 /** Runs one transaction. On failure it tells the teacher and gives null. */
 export type Write = <T>(work: Work<T>) => Promise<{ value: T } | null>;
 
-/** Shows `change` under `key` at once and saves one statement. On failure it shows what is stored again. */
+export type Build = (db: Db) => Statement;
+
+/** Shows `change` under `key` at once and saves it. On failure it shows what is stored again. */
 export type QuickWrite = <T>(
   key: QueryKey,
   change: (data: T) => T,
-  build: (db: Db) => Statement,
+  ...statements: [Build, ...Build[]]
 ) => Promise<boolean>;
 
 function reportFailure(error: unknown): void {
@@ -40,8 +42,13 @@ export function useWrite(): Write {
 export function useQuickWrite(): QuickWrite {
   const { database, devices, queryClient } = useServices();
   return useCallback<QuickWrite>(
-    async (queryKey, change, build) => {
-      const saving = database.writeOne(build);
+    async (queryKey, change, ...statements) => {
+      const saving =
+        statements.length === 1
+          ? database.writeOne(statements[0])
+          : database.write(async (db) => {
+              for (const build of statements) await build(db).run();
+            });
       const reread = (): Promise<void> => queryClient.invalidateQueries({ queryKey, exact: true });
       const wasReading = queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
       const hash = hashKey(queryKey);

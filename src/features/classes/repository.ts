@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type { SchoolYear } from '@/features/schoolYear/calendar';
-import { saveYear } from '@/features/schoolYear/repository';
+import { activateYear, saveYear } from '@/features/schoolYear/repository';
 import type { Db } from '@/lib/db/database';
 import { classes, schoolYears } from '@/lib/db/schema';
 import { found } from '@/lib/errors';
@@ -31,12 +31,23 @@ export async function listClasses(db: Db, schoolYear: string): Promise<SchoolCla
   );
 }
 
+/** The school years that have a class, newest first. */
+export async function listClassYears(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ name: classes.schoolYear })
+    .from(classes)
+    .orderBy(desc(classes.schoolYear));
+  return rows.map(({ name }) => name);
+}
+
 export async function createClass(
   db: Db,
   { name, subject, gradeLevel, schoolYear }: ClassFields,
 ): Promise<string> {
   const [id, now] = [newId(), Date.now()];
-  await saveYear(db, schoolYear);
+  // The first class decides which year Home shows.
+  const isFirst = !(await db.select({ id: classes.id }).from(classes).limit(1).get());
+  await (isFirst ? activateYear : saveYear)(db, schoolYear);
   await db
     .insert(classes)
     .values({ id, name, subject, gradeLevel, schoolYear, createdAt: now, updatedAt: now });

@@ -17,11 +17,11 @@ export async function getActiveYear(db: Db): Promise<SchoolYear> {
 export async function getYear(db: Db, name: string): Promise<SchoolYear> {
   const stored = await db.select().from(schoolYears).where(eq(schoolYears.name, name)).get();
   if (stored) return stored;
-  const isFirst = (await db.$count(schoolYears)) === 0;
-  return { ...(await getActiveYear(db)), ...bundledCalendar(name), active: isFirst };
+  const current = await getActiveYear(db);
+  return { ...current, ...bundledCalendar(name), active: current.name === name };
 }
 
-/** Stores the year if it is new. The first one stored is the active one. */
+/** Stores the year if it is new. */
 export async function saveYear(
   db: Db,
   name: string,

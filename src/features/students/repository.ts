@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { LIMITS } from '@/config/limits';
 import { byId, idsOf } from '@/lib/collections';
 import type { Day } from '@/lib/dates';
 import { insertRows, isAmong, upsertRows } from '@/lib/db/bulk';
 import type { Db } from '@/lib/db/database';
-import { students } from '@/lib/db/schema';
+import { classes, students } from '@/lib/db/schema';
 import { found, UserError } from '@/lib/errors';
 import { newId } from '@/lib/ids';
 import { fullName, numberKey, type Student, type StudentFields } from './student';
@@ -13,6 +13,15 @@ import { fullName, numberKey, type Student, type StudentFields } from './student
 /** In the teacher's order, with those who left. */
 export function listStudents(db: Db, classId: string): Promise<Student[]> {
   return db.select().from(students).where(eq(students.classId, classId)).orderBy(students.orderIndex).all();
+}
+
+export function listYearStudents(db: Db, schoolYear: string): Promise<Student[]> {
+  return db
+    .select(getTableColumns(students))
+    .from(classes)
+    .innerJoin(students, eq(students.classId, classes.id))
+    .where(eq(classes.schoolYear, schoolYear))
+    .all();
 }
 
 export async function getStudent(db: Db, studentId: string): Promise<Student> {

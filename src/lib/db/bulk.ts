@@ -4,8 +4,6 @@ import type { Db, Statement } from './database';
 
 // Rows and lists travel as one JSON parameter: one statement, with the same text, at any size.
 
-type Runnable = Statement & PromiseLike<unknown>;
-
 function selectRows(table: SQLiteTable, rows: Record<string, unknown>[]): SQL {
   const names = Object.keys(getTableColumns(table));
   const values = sql.raw(names.map((_, position) => `value ->> ${position}`).join(', '));
@@ -14,7 +12,7 @@ function selectRows(table: SQLiteTable, rows: Record<string, unknown>[]): SQL {
   return sql`select ${values} from json_each(${json}) where true`;
 }
 
-export function insertRows<T extends SQLiteTable>(db: Db, table: T, rows: T['$inferSelect'][]): Runnable {
+export function insertRows<T extends SQLiteTable>(db: Db, table: T, rows: T['$inferSelect'][]): Statement {
   return db.insert(table).select(selectRows(table, rows));
 }
 
@@ -24,7 +22,7 @@ export function upsertRows<T extends SQLiteTable>(
   table: T,
   key: SQLiteColumn[],
   rows: T['$inferSelect'][],
-): Runnable {
+): Statement {
   const changing = Object.values(getTableColumns<SQLiteTable>(table)).filter(
     (column) => !key.includes(column),
   );

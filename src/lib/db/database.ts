@@ -15,8 +15,8 @@ export interface SqlDriver {
 export type Db = SqliteRemoteDatabase;
 export type Work<T> = (db: Db) => Promise<T>;
 
-/** A statement that is built but has not run. */
-export interface Statement {
+/** A statement that is built, and runs when it is awaited. */
+export interface Statement extends PromiseLike<unknown> {
   run: () => Promise<unknown>;
 }
 

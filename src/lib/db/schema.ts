@@ -342,3 +342,10 @@ export const backupRecords = sqliteTable('BackupRecord', {
   sizeBytes: integer().notNull(),
   schemaVersion: integer().notNull(),
 });
+
+/** What a restore replaced, as the pieces of a backup file, so that it can be undone. Belongs to the device. */
+export const replacedData = sqliteTable(
+  'ReplacedData',
+  { replacedAt: integer().notNull(), position: integer().notNull(), piece: text().notNull() },
+  (table) => [primaryKey({ columns: [table.replacedAt, table.position] })],
+);

@@ -140,6 +140,13 @@ CREATE TABLE `PlanWeek` (
 );
 
 CREATE INDEX `PlanWeek_class` ON `PlanWeek` (`classId`,`weekNo`,`orderIndex`);
+CREATE TABLE `ReplacedData` (
+	`replacedAt` integer NOT NULL,
+	`position` integer NOT NULL,
+	`piece` text NOT NULL,
+	PRIMARY KEY(`replacedAt`, `position`)
+);
+
 CREATE TABLE `Round` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scaleId` text NOT NULL,

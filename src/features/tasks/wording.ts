@@ -1,0 +1,22 @@
+import { t } from '@lingui/core/macro';
+import type { Tone } from '@/theme/tokens';
+import type { Task, TaskState } from './task';
+
+export function taskKindName(kind: Task['kind']): string {
+  return kind === 'project' ? t`Project` : t`Performance task`;
+}
+
+export function stateLook(state: TaskState): { label: string; tone: Tone } {
+  switch (state) {
+    case 'notHandedIn':
+      return { label: t`Not handed in`, tone: 'danger' };
+    case 'graded':
+      return { label: t`Graded`, tone: 'success' };
+    case 'handedIn':
+      return { label: t`Handed in`, tone: 'primary' };
+    case 'late':
+      return { label: t`Late`, tone: 'warning' };
+    case 'open':
+      return { label: t`In progress`, tone: 'neutral' };
+  }
+}
