@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { DialogHost } from '@/components/dialogs/DialogHost';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { ToastHost } from '@/components/ToastHost';
+import { useClearTemporaryFiles } from '@/features/export/useClearTemporaryFiles';
 import { useSetting } from '@/hooks/useServices';
 import { colors } from '@/theme/tokens';
 
@@ -17,6 +18,7 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: co
 
 /** What surrounds every screen. */
 export function AppShell(): ReactElement {
+  useClearTemporaryFiles();
   return (
     // Android draws edge to edge, so the keyboard resizes no window on either platform.
     <KeyboardAvoidingView behavior="padding" style={styles.shell}>

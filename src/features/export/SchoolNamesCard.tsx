@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { useActiveYear } from '@/features/schoolYear/useActiveYear';
 import { NO_FIGURE } from '@/lib/numbers';
 import { nameFields } from './nameFields';
-import { editSchoolNames } from './schoolNames';
+import { editSchoolNames } from './editSchoolNames';
 
 export function SchoolNamesCard(): ReactElement {
   const activeYear = useActiveYear();

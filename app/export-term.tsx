@@ -1,0 +1,1 @@
+export { ExportTermScreen as default } from '@/features/export/ExportTermScreen';

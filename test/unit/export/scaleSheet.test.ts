@@ -1,0 +1,104 @@
+import { readyScales } from '@/features/scales/library/readyScales';
+import { activateLanguage } from '@/lib/i18n';
+import { levelsOf, scaleOf, studentsOf, times } from '../../support/classSeed';
+import { documentOf, materialOf, pagesOf, throughDocx } from './support';
+
+const student = (schoolNo, firstName, leftOn) => ({ schoolNo, firstName, lastName: 'Er', leftOn });
+const marked = (students, scale) => ({
+  students: studentsOf(students),
+  scales: [scale],
+  rounds: [{ marks: times(students, () => scale.criteria.map(() => 2)) }],
+});
+
+test('the Turkish sheet has the customary heading, columns, legend and signatures', async () => {
+  activateLanguage('tr');
+  const material = await materialOf({
+    name: '10/i',
+    subject: 'Kimya',
+    names: { schoolName: 'Şehit Ali Anadolu Lisesi', teacherName: 'Elif Işık' },
+    students: [student('100', 'Ada'), student('', 'Bora'), student('9', 'Cem')],
+    scales: [
+      {
+        name: 'Deney ölçeği',
+        criteria: ['Ölçer', 'Yazar'].map((title) => ({ title, levels: levelsOf(0, 2.5, 4) })),
+      },
+    ],
+    rounds: [{ marks: [[2, 1], [], [3, null]] }],
+  });
+  const document = documentOf(material);
+  const { text, rows } = await throughDocx(document);
+
+  expect(document.title).toBe('10/i Kimya - Deney ölçeği - 2026-11-04');
+  expect(text.split('\n').slice(0, 2)).toEqual([
+    '2026-2027 EĞİTİM ÖĞRETİM YILI ŞEHİT ALİ ANADOLU LİSESİ',
+    '10/İ SINIFI KİMYA DERSİ 1. DÖNEM DENEY ÖLÇEĞİ',
+  ]);
+  expect(rows.slice(0, -1)).toEqual([
+    ['Sıra', 'Okul No', 'Adı Soyadı', '1. Ölçer', '2. Yazar', 'Puan'],
+    ['1', '9', 'Cem Er', '4', '', '100'],
+    ['2', '100', 'Ada Er', '2,5', '0', '31'],
+    ['3', '', 'Bora Er', '', '', '—'],
+    ['', '', 'Sınıf ortalaması', '', '', '65,5'],
+  ]);
+  expect(text).toContain('Düzeyler: 0 = Level 0, 2,5 = Level 2.5, 4 = Level 4');
+  expect(rows.at(-1)).toEqual([
+    'Elif Işık\nKimya Öğretmeni',
+    expect.stringMatching(/UYGUNDUR\s+\.{20,}\nOkul Müdürü$/),
+  ]);
+});
+
+test('one who left stays on earlier sheets, and is off later and blank ones', async () => {
+  const material = await materialOf({
+    students: [student('1', 'Ada'), student('2', 'Bora', '2026-11-20')],
+    scales: [scaleOf(1)],
+    rounds: ['2026-11-19', '2026-11-20'].map((date) => ({ date, marks: [[4], [2]] })),
+  });
+  const wishes = [{ roundId: 'class-round-0' }, { roundId: 'class-round-1' }, { kind: 'blank' }];
+  const [before, after, blank] = await Promise.all(
+    wishes.map((wish) => throughDocx(documentOf(material, wish))),
+  );
+
+  expect(before.rows).toContainEqual(['2', '2', 'Bora Er', '2', '50']);
+  expect(after.rows).toContainEqual(['', '', 'Class average', '', '100']);
+  expect(blank.rows).toContainEqual(['1', '1', 'Ada Er', '', '']);
+  expect(after.text + blank.text).not.toContain('Bora');
+});
+
+test.each(['tr', 'en'])(
+  'every ready scale in %s fits 36 students on one upright page, with whole titles',
+  async (language) => {
+    activateLanguage(language);
+    for (const { key, draft } of readyScales(language)) {
+      const pages = pagesOf(documentOf(await materialOf(marked(36, draft))));
+      expect([key, pages.map(({ landscape }) => landscape), JSON.stringify(pages).includes('…')]).toEqual([
+        key,
+        [false],
+        false,
+      ]);
+    }
+  },
+);
+
+test('40 criteria with the longest titles lie on their side, with a key that gives the titles in full', async () => {
+  const criteria = scaleOf(40).criteria.map((criterion) => ({
+    ...criterion,
+    title: criterion.title.padStart(200, 'very '),
+  }));
+  const document = documentOf(await materialOf(marked(36, { name: 'Wide', criteria })));
+  const { text, rows, xml } = await throughDocx(document);
+
+  expect(xml).toContain('w:orient="landscape"');
+  expect(rows.filter((row) => row.slice(3).join() === `${times(40, () => 2)},50`)).toHaveLength(36);
+  expect(text.match(/K\d+X/g)).toEqual(times(40, (index) => `K${index}X`));
+});
+
+test('criteria with levels of their own get their own line of the legend', async () => {
+  const criteria = [levelsOf(1, 2), levelsOf(5, 10), levelsOf(1, 2)].map((levels) => ({
+    title: 'Reads',
+    levels,
+  }));
+  const { text } = await throughDocx(documentOf(await materialOf(marked(1, { name: 'Mixed', criteria }))));
+  expect(text).toContain(
+    'Levels (criterion 1, 3): 1 = Level 1, 2 = Level 2\nLevels (criterion 2): 5 = Level 5, 10 = Level 10',
+  );
+});
