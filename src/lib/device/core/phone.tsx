@@ -4,6 +4,7 @@ import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { toDate, toDay } from '@/lib/dates';
+import { keepDatabaseOutOfICloud } from '@/lib/device/backup/iCloud';
 import { openSqlite } from './sqlite';
 import type { CoreDevices, DatePickerProps } from './types';
 
@@ -29,4 +30,8 @@ function tick(): void {
   done.catch(() => {});
 }
 
-export const phoneCore: CoreDevices = { openSql: openSqlite, DatePicker, tick };
+export const phoneCore: CoreDevices = {
+  openSql: () => keepDatabaseOutOfICloud().then(openSqlite),
+  DatePicker,
+  tick,
+};
