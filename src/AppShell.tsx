@@ -6,6 +6,8 @@ import { DialogHost } from '@/components/dialogs/DialogHost';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { ToastHost } from '@/components/ToastHost';
 import { useClearTemporaryFiles } from '@/features/export/useClearTemporaryFiles';
+import { useAutoBackup } from '@/features/backup/useAutoBackup';
+import { AppLock } from '@/features/privacy/AppLock';
 import { useSetting } from '@/hooks/useServices';
 import { colors } from '@/theme/tokens';
 
@@ -19,19 +21,22 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: co
 /** What surrounds every screen. */
 export function AppShell(): ReactElement {
   useClearTemporaryFiles();
+  useAutoBackup();
   return (
     // Android draws edge to edge, so the keyboard resizes no window on either platform.
     <KeyboardAvoidingView behavior="padding" style={styles.shell}>
       <StatusBar style="dark" />
-      <ScreenBoundary>
-        <DialogHost>
-          <Stack
-            screenOptions={SCREEN_OPTIONS}
-            screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
-          />
-        </DialogHost>
-      </ScreenBoundary>
-      <ToastHost />
+      <AppLock>
+        <ScreenBoundary>
+          <DialogHost>
+            <Stack
+              screenOptions={SCREEN_OPTIONS}
+              screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+            />
+          </DialogHost>
+        </ScreenBoundary>
+        <ToastHost />
+      </AppLock>
     </KeyboardAvoidingView>
   );
 }

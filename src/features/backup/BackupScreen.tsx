@@ -1,15 +1,40 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { SummaryPanel } from '@/components/figures';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { Page } from '@/components/Page';
-import { useSetting } from '@/hooks/useServices';
-import { formatMoment } from '@/lib/dates';
+import { LinkRow } from '@/components/rows';
+import { useServices, useSetting } from '@/hooks/useServices';
+import { DriveBackupsCard } from './cards/DriveBackupsCard';
+import { DriveCard } from './cards/DriveCard';
+import { StatusPanel } from './cards/StatusPanel';
+import { UndoCard } from './cards/UndoCard';
+import { backUpNow } from './drive/driveFlows';
+import { restoreFromFile } from './restore/restoreFlows';
+import { saveBackupFile } from './saveBackupFile';
 
 export function BackupScreen(): ReactElement {
-  const last = useSetting('lastBackupAt');
+  const services = useServices();
+  const isConnected = useSetting('driveConnected');
+  const footer = services.devices.google && (
+    <Button label={t`Back up now`} icon="upload-cloud" onPress={() => backUpNow(services)} grow />
+  );
   return (
-    <Page title={t`Backup`}>
-      <SummaryPanel figures={[{ label: t`Last backup`, value: last ? formatMoment(last) : t`None yet` }]} />
+    <Page title={t`Backup`} subtitle={t`A second copy of your records`} footer={footer}>
+      <StatusPanel />
+      <Columns minWidth={340} most={2}>
+        <DriveCard />
+        <Card
+          title={t`Backup file`}
+          hint={t`The same backup without Google. Keep the file where only you can reach it.`}
+        >
+          <LinkRow icon="save" label={t`Save a backup file`} onPress={() => saveBackupFile(services)} />
+          <LinkRow icon="folder" label={t`Restore from a file`} onPress={() => restoreFromFile(services)} />
+        </Card>
+      </Columns>
+      <UndoCard />
+      {isConnected && <DriveBackupsCard />}
     </Page>
   );
 }

@@ -14,6 +14,11 @@ export interface Reminder {
   message: string;
 }
 
+export function describeChanges(since: number): string {
+  const date = formatDay(toDay(since));
+  return t`Changes since ${date} are only on this phone.`;
+}
+
 function whyQueued({ driveConnected, driveProblem }: Settings): string {
   if (!driveConnected) return t`It will run once you are online and Google Drive is connected.`;
   if (!driveProblem) return t`It will run as soon as you are online.`;
@@ -24,7 +29,8 @@ function whyQueued({ driveConnected, driveProblem }: Settings): string {
 export function reminderFor(settings: Settings, today: Day): Reminder | null {
   const { backupQueued, changedSince, driveProblem } = settings;
   if (driveProblem === 'refused') {
-    const message = describeProblem(driveProblem);
+    const reason = describeProblem(driveProblem);
+    const message = backupQueued ? `${reason} ${t`Your backup stays queued.`}` : reason;
     return { tone: 'warning', icon: 'link', title: t`Reconnect Google Drive`, message };
   }
   if (backupQueued)
@@ -34,7 +40,6 @@ export function reminderFor(settings: Settings, today: Day): Reminder | null {
     return { tone: 'danger', icon: 'alert-circle', title: t`Couldn't back up`, message };
   }
   if (changedSince === null || daysBetween(toDay(changedSince), today) < REMIND_AFTER_DAYS) return null;
-  const date = formatDay(toDay(changedSince));
-  const message = t`Changes since ${date} are only on this phone.`;
+  const message = describeChanges(changedSince);
   return { tone: 'neutral', icon: 'upload-cloud', title: t`Time for a backup`, message };
 }

@@ -1,9 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
+import { useBackupProgress } from './drive/appQueue';
 import { type Reminder, reminderFor } from './reminder';
 
 export function useReminder(): Reminder | null {
   const { settings } = useServices();
-  return reminderFor(useSyncExternalStore(settings.subscribe, settings.get), useToday());
+  const reminder = reminderFor(useSyncExternalStore(settings.subscribe, settings.get), useToday());
+  return useBackupProgress() === null ? reminder : null;
 }

@@ -1,0 +1,67 @@
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { z } from 'zod';
+import type { SqlValue } from '@/lib/db/database';
+import { schoolYears, tasks } from '@/lib/db/schema';
+import { BACKUP_TABLES, type BackupTable } from './tables';
+
+export type Row = SqlValue[];
+export type RowsByTable = Map<SQLiteTable, Row[]>;
+
+type Check<T> = (value: T) => boolean;
+
+/** The last moment that a Date can hold. */
+export const MAX_TIME = 8.64e15;
+
+// The database sees these columns only as text.
+const JSON_SHAPES = new Map<SQLiteColumn, z.ZodType>([
+  [schoolYears.breaks, z.array(z.object({ start: z.iso.date(), end: z.iso.date() }))],
+  [tasks.steps, z.array(z.string())],
+]);
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function valueCheck(column: SQLiteColumn): Check<unknown> {
+  if (column.dataType === 'number')
+    return (value) => typeof value === 'number' && Math.abs(value) <= MAX_TIME;
+  if (column.dataType === 'boolean') return (value) => value === 0 || value === 1;
+  if (column.dataType !== 'json') return (value) => typeof value === 'string';
+  const shape = JSON_SHAPES.get(column) ?? z.json();
+  return (value) => typeof value === 'string' && shape.safeParse(parseJson(value)).success;
+}
+
+/** Reads a key of one or more columns from a row. As in SQL, a key with a null in it refers to nothing. */
+function keyReader(columns: SQLiteColumn[]): (row: Row) => string | null {
+  const all = BACKUP_TABLES.find(({ table }) => table === columns[0]?.table)?.columns ?? [];
+  const positions = columns.map((column) => all.findIndex(({ name }) => name === column.name));
+  return (row) => {
+    let key = '';
+    for (const position of positions) {
+      if (row[position] === null) return null;
+      key += `${row[position]}\n`;
+    }
+    return key;
+  };
+}
+
+/** Checks a row's values against its columns, and its references against the tables read before it. */
+export function rowCheck({ columns, references }: BackupTable, parents: RowsByTable): Check<unknown> {
+  const values = columns.map((column, position): Check<Row> => {
+    const check = valueCheck(column);
+    return (row) => (row[position] === null ? !column.notNull : check(row[position]));
+  });
+  const links = references.map((reference): Check<Row> => {
+    const known = new Set(parents.get(reference.foreignTable)?.map(keyReader(reference.foreignColumns))).add(
+      null,
+    );
+    const keyOf = keyReader(reference.columns);
+    return (row) => known.has(keyOf(row));
+  });
+  const checks = [...values, ...links];
+  return (row) => Array.isArray(row) && row.length === columns.length && checks.every((check) => check(row));
+}
