@@ -15,6 +15,7 @@ export interface SizedColumn extends Column {
 const TURNED = { least: 13, most: 54 };
 const NAME = { least: 100, most: 190 };
 const PROSE_LEAST = 40;
+const TITLE_WORD_MOST = 62;
 
 const widest = (texts: Iterable<string>, size: number, bold = false): number =>
   Math.max(0, ...[...texts].map((text) => widthOf(text, { size, bold })));
@@ -23,7 +24,8 @@ const widest = (texts: Iterable<string>, size: number, bold = false): number =>
 export function sizeColumn(column: Column, index: number, texts: string[], density: Density): SizedColumn {
   const { size } = densities[density];
   const cells = column.kind === 'prose' ? 0 : widest(new Set(texts), size, column.bold);
-  const needed = Math.max(cells, widest(column.title.split(' '), size, true)) + 8;
+  const titleWord = Math.min(widest(column.title.split(/\s/), size, true), TITLE_WORD_MOST);
+  const needed = Math.max(cells, titleWord) + 8;
   const width = {
     figure: needed - 3,
     turned: Math.max(TURNED.least, cells + 2),

@@ -5,6 +5,8 @@ import { type Font, widthOf, wrap } from './measure';
 import { type Box, LOOKS, type Row } from './page';
 
 const GROUP_LINES = 3;
+/** Lengths of a turned title. */
+const TURNED = { least: 70, airy: 140 };
 /** A browser draws no rule thinner than a pixel. */
 const RULE_ROOM = 0.75;
 
@@ -47,9 +49,12 @@ export function layOutHead(columns: SizedColumn[], density: Density): { head: Ro
       return { text: title, look: 'head', column };
     }
     const most = Math.max(1, Math.floor((width - 0.9) / line));
-    // No taller than the column's width makes it.
-    let length = 70;
-    while (length < turnedHeight && wrap(title, length, plain).length > most) length += 10;
+    // A little more height is worth it, if it keeps a title's lines clear of its neighbours'.
+    const clear = Math.max(1, Math.floor((width - 6) / line));
+    const fits = (length: number): boolean =>
+      wrap(title, length, plain).length <= (length < TURNED.airy ? clear : most);
+    let length = TURNED.least;
+    while (length < turnedHeight && !fits(length)) length += 10;
     const longestWord = Math.max(...title.split(/\s/).map((word) => widthOf(word, plain)));
     length = Math.min(Math.max(length, longestWord), turnedHeight);
     height = Math.max(height, length + inset);

@@ -14,7 +14,8 @@ import { countedMarks, itemCaption, itemHeading } from './scaleSheet';
 const TICK = '✓';
 const UPRIGHT_LEVELS = 5;
 
-const levelName = ({ label, points }: Level): string => `${label} (${formatNumber(points)})`;
+const levelName = ({ label, points }: Level, between = ' '): string =>
+  `${label}${between}(${formatNumber(points)})`;
 const mostLevels = ({ criteria }: Scale): number => Math.max(...criteria.map(({ levels }) => levels.length));
 
 function rubricTable(scale: Scale, marks: Marks): Table {
@@ -34,7 +35,10 @@ function rubricTable(scale: Scale, marks: Marks): Table {
 
   const levelColumns = places.map((place): Column => {
     const [level, number] = [shared?.[place], place + 1];
-    return { kind: ticksOnly ? 'figure' : 'prose', title: level ? levelName(level) : t`Level ${number}` };
+    return {
+      kind: ticksOnly ? 'figure' : 'prose',
+      title: level ? levelName(level, '\n') : t`Level ${number}`,
+    };
   });
   return table(
     [

@@ -79,11 +79,20 @@ function mastery(title: string, strands: Mastery[]): Table {
   );
 }
 
+/** A list of short rows, in two halves beside each other. */
+function sideBySide({ columns, rows }: Table): Table {
+  const half = Math.ceil(rows.length / 2);
+  return table(
+    [...columns, ...columns],
+    rows.slice(0, half).map((row, index) => [...row, ...(rows[half + index] ?? [])]),
+  );
+}
+
 function lastRows(list: Table, most: number): Block[] {
   const count = list.rows.length - most;
   if (list.rows.length === 0) return [];
   return count > 0
-    ? [{ ...list, rows: list.rows.slice(count) }, paragraph(t`Earlier rows not shown: ${count}`, 'small')]
+    ? [{ ...list, rows: list.rows.slice(count) }, paragraph(t`Rows left out for space: ${count}`, 'small')]
     : [list];
 }
 
@@ -105,7 +114,7 @@ export function studentSheet({ schoolClass, student, summary, period, plan, note
   const lists = [
     scores(summary, row, levels),
     mastery(t`Outcome`, masteryOf(marks, byOutcome(plan))),
-    mastery(t`Skill`, masteryOf(marks, bySkill)),
+    sideBySide(mastery(t`Skill`, masteryOf(marks, bySkill))),
   ];
   const written = notes.flatMap(({ kind, date, body }) => [
     paragraph(dotted(noteKindName(kind), formatDay(date, 'numeric')), 'title'),
