@@ -4,6 +4,7 @@ import { space } from '@/theme/tokens';
 /** The arrangements that every screen uses. */
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tightRow: { flexDirection: 'row', alignItems: 'center' },

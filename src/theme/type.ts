@@ -25,6 +25,7 @@ const VARIANTS = {
   label: [12, 18, fonts.semibold],
   caption: [11, 16, fonts.regular],
   tag: [11, 14, fonts.semibold],
+  fine: [10, 13, fonts.semibold],
 } as const;
 
 export type Variant = keyof typeof VARIANTS;

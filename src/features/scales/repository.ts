@@ -74,6 +74,14 @@ async function saveCriteria(db: Db, parts: Criterion[]): Promise<void> {
   );
 }
 
+/** The name, numbered if the class already has a scale of that name. */
+async function freeName(db: Db, classId: string, wanted: string): Promise<string> {
+  const taken = new Set((await listScaleHeads(db, classId)).map(({ name }) => name));
+  let name = wanted;
+  for (let number = 2; taken.has(name); number++) name = `${wanted.replace(/ \(\d+\)$/, '')} (${number})`;
+  return name;
+}
+
 /** Always a new scale, which shares nothing with the one that the draft may have come from. */
 export async function createScale(db: Db, classId: string, draft: ScaleDraft): Promise<string> {
   const id = newId();
@@ -82,16 +90,14 @@ export async function createScale(db: Db, classId: string, draft: ScaleDraft): P
     id: undefined,
     levels: part.levels.map((level) => ({ ...level, id: undefined })),
   }));
-  await db
-    .insert(scales)
-    .values({
-      id,
-      classId,
-      name: draft.name,
-      type: draft.type,
-      maxScore: draft.maxScore,
-      createdAt: Date.now(),
-    });
+  await db.insert(scales).values({
+    id,
+    classId,
+    name: await freeName(db, classId, draft.name),
+    type: draft.type,
+    maxScore: draft.maxScore,
+    createdAt: Date.now(),
+  });
   await saveCriteria(db, criteriaOf(id, { ...draft, criteria: fresh }));
   return id;
 }

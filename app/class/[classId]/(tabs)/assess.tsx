@@ -1,0 +1,1 @@
+export { AssessTab as default } from '@/features/assessment/AssessTab';

@@ -1,0 +1,1 @@
+export { ScaleEditorScreen as default } from '@/features/scales/editor/ScaleEditorScreen';

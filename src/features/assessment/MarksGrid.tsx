@@ -1,0 +1,177 @@
+import { t } from '@lingui/core/macro';
+import { memo, type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HeadCell, NameCell, useGridSizes, ValueCell } from '@/components/grid/cells';
+import { type ColumnSpan, PinnedGrid } from '@/components/grid/PinnedGrid';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/Text';
+import type { Delta } from '@/features/participation/counts';
+import { COUNTER_WIDTH, ParticipationCounter } from '@/features/participation/ParticipationCounter';
+import { levelSign, levelSwatch } from '@/features/scales/levelLook';
+import type { Criterion, Level, Scale } from '@/features/scales/scale';
+import { countAssessed, levelOf, meanOf } from '@/features/scales/score';
+import { fullName, type Student } from '@/features/students/student';
+import { useLayout } from '@/hooks/useLayout';
+import { formatNumber } from '@/lib/numbers';
+import { dotted } from '@/lib/text';
+import { space } from '@/theme/tokens';
+import type { SheetRow } from './sheet';
+
+interface CellProps {
+  student: Student;
+  criterion: Criterion;
+  level: Level | undefined;
+  width: number;
+  height: number;
+  onTap: (studentId: string, criterionId: string) => void;
+}
+
+const MarkCell = memo(function MarkCell({
+  student,
+  criterion,
+  level,
+  onTap,
+  ...size
+}: CellProps): ReactElement {
+  return (
+    <ValueCell
+      {...size}
+      text={level ? levelSign(level, criterion.levels) : '·'}
+      label={`${fullName(student)}, ${criterion.title}, ${level?.label ?? t`not assessed`}`}
+      swatch={level && levelSwatch(level, criterion.levels)}
+      onPress={() => onTap(student.id, criterion.id)}
+    />
+  );
+});
+
+function StudentCell({
+  row,
+  scale,
+  isWide,
+  onPress,
+}: {
+  row: SheetRow;
+  scale: Scale;
+  isWide: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const { student, marks, isAbsent } = row;
+  const [assessed, all] = [countAssessed(scale, marks), scale.criteria.length];
+  const score = formatNumber(row.score);
+  const remarks = dotted(assessed > 0 && assessed < all && `${assessed}/${all}`, isAbsent && t`Absent`);
+  return (
+    <NameCell
+      name={isWide ? fullName(student) : row.shortName}
+      label={[fullName(student), t`score ${score}`, remarks].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <Text variant="label" color="primary">
+        {score}
+      </Text>
+      {`  ${dotted(remarks, student.schoolNo && `#${student.schoolNo}`)}`}
+    </NameCell>
+  );
+}
+
+interface Props {
+  scale: Scale;
+  rows: SheetRow[];
+  onCell: CellProps['onTap'];
+  onCriterion: (criterion: Criterion) => void;
+  onStudent: (student: Student) => void;
+  onParticipation: (studentId: string, delta: Delta) => void;
+}
+
+const keyOf = (row: SheetRow): string => row.student.id;
+
+export function MarksGrid({
+  scale,
+  rows,
+  onCell,
+  onCriterion,
+  onStudent,
+  onParticipation,
+}: Props): ReactElement {
+  const sizes = useGridSizes();
+  const { isWide } = useLayout();
+  const { rowHeight } = sizes;
+  const average = formatNumber(meanOf(rows.map(({ score }) => score)));
+
+  const renderHeads = useCallback(
+    ({ first, end, width }: ColumnSpan) => (
+      <>
+        {first === 0 && (
+          <Text variant="tag" color="secondary" style={styles.participation}>{t`Participation`}</Text>
+        )}
+        {scale.criteria.slice(first, end).map((criterion, index) => (
+          <HeadCell
+            key={criterion.id}
+            tag={String(first + index + 1)}
+            title={criterion.title}
+            width={width}
+            onPress={() => onCriterion(criterion)}
+          />
+        ))}
+      </>
+    ),
+    [scale, onCriterion],
+  );
+
+  const renderPinned = useCallback(
+    (row: SheetRow) => (
+      <StudentCell row={row} scale={scale} isWide={isWide} onPress={() => onStudent(row.student)} />
+    ),
+    [scale, isWide, onStudent],
+  );
+
+  const renderCells = useCallback(
+    ({ student, marks, counts }: SheetRow, { first, end, width }: ColumnSpan) => (
+      <>
+        {first === 0 && <ParticipationCounter student={student} counts={counts} onTap={onParticipation} />}
+        {scale.criteria.slice(first, end).map((criterion) => (
+          <MarkCell
+            key={criterion.id}
+            student={student}
+            criterion={criterion}
+            level={levelOf(criterion, marks)}
+            width={width}
+            height={rowHeight}
+            onTap={onCell}
+          />
+        ))}
+      </>
+    ),
+    [scale, rowHeight, onCell, onParticipation],
+  );
+
+  return (
+    <PinnedGrid
+      {...sizes}
+      rows={rows}
+      keyOf={keyOf}
+      columnCount={scale.criteria.length}
+      leadWidth={COUNTER_WIDTH}
+      corner={
+        <View
+          accessible
+          role="group"
+          aria-label={`${t`Class average`}: ${average}`}
+          style={[layout.fill, styles.corner]}
+        >
+          <Text variant="fine" color="secondary">{t`Class average`}</Text>
+          <Text variant="heading" color="navy">
+            {average}
+          </Text>
+        </View>
+      }
+      renderHeads={renderHeads}
+      renderPinned={renderPinned}
+      renderCells={renderCells}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { justifyContent: 'center', paddingHorizontal: space.sm },
+  participation: { width: COUNTER_WIDTH, alignSelf: 'center', textAlign: 'center' },
+});
