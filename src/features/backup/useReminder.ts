@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { useBackupProgress } from './drive/appQueue';
+import { useBackupProgress } from './drive/useBackupProgress';
 import { type Reminder, reminderFor } from './reminder';
 
 export function useReminder(): Reminder | null {

@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react';
-import { useServices } from '@/hooks/useServices';
 import type { Database } from '@/lib/db/database';
 import { forgetTokens } from '@/lib/drive/tokens';
 import type { Services } from '@/providers/services';
@@ -14,11 +12,6 @@ export function queueOf(services: Services): BackupQueue {
     createQueue(services, { isOnline, withStore: (work) => withDrive(services, ({ store }) => work(store)) });
   queues.set(services.database, queue);
   return queue;
-}
-
-export function useBackupProgress(): number | null {
-  const { progress } = queueOf(useServices());
-  return useSyncExternalStore(progress.subscribe, progress.get);
 }
 
 export async function disconnectDrive(services: Services): Promise<void> {

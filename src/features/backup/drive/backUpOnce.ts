@@ -1,4 +1,4 @@
-import { max } from 'drizzle-orm';
+import { between } from 'drizzle-orm';
 import type { Db } from '@/lib/db/database';
 import { backupRecords } from '@/lib/db/schema';
 import { DriveError } from '@/lib/drive/problems';
@@ -12,15 +12,12 @@ export type Records = Pick<Services, 'database' | 'settings'>;
 
 export const BACKUPS_KEPT = 10;
 
-export async function lastUploadAt(db: Db): Promise<number | null> {
-  return (
-    (
-      await db
-        .select({ at: max(backupRecords.createdAt) })
-        .from(backupRecords)
-        .get()
-    )?.at ?? null
-  );
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** An upload that is dated in the future, by a wrong clock, does not put it off. */
+export async function isWeeklyDue(db: Db): Promise<boolean> {
+  const now = Date.now();
+  return (await db.$count(backupRecords, between(backupRecords.createdAt, now - WEEK_MS + 1, now))) === 0;
 }
 
 async function prune(store: BackupStore, newest: StoredBackup, transfer: Transfer): Promise<void> {

@@ -27,6 +27,9 @@ async function request(services: Services): Promise<void> {
   const outcome = await queueOf(services).request();
   if (outcome === 'done') toast(t`Backed up to Google Drive`);
   if (outcome === 'empty') sayNothingToBackUp();
+  // The band that says more may be scrolled out of sight.
+  if (outcome === 'queued') toast(t`Backup queued`, 'warning');
+  if (outcome === 'failed') toast(t`Couldn't back up`, 'danger');
 }
 
 /** Signs in. An empty app is then offered its newest backup; any other runs the backup that waits. */

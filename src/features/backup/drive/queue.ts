@@ -2,16 +2,14 @@ import { type DriveProblem, problemOf } from '@/lib/drive/problems';
 import type { BackupStore } from '@/lib/drive/types';
 import { createStore, type Store } from '@/lib/store';
 import { isEmpty } from '../file/counts';
-import { backUpOnce, lastUploadAt, type Records } from './backUpOnce';
-
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+import { backUpOnce, isWeeklyDue, type Records } from './backUpOnce';
 
 /** Time, or connecting again, cures these. Any other problem ends the job. */
 const PASSING: DriveProblem[] = ['unanswered', 'rateLimited', 'unavailable', 'refused'];
 
 const NO_JOB = { backupQueued: false, backupAttempt: null, driveProblem: null };
 
-export type Outcome = 'done' | 'queued' | 'stopped' | 'empty';
+export type Outcome = 'done' | 'queued' | 'failed' | 'cancelled' | 'empty';
 
 export interface Link {
   isOnline: () => Promise<boolean>;
@@ -49,11 +47,11 @@ export function createQueue(records: Records, link: Link): BackupQueue {
       return 'done';
     } catch (error) {
       const driveProblem = problemOf(error);
-      if (signal.aborted) return 'stopped';
+      if (signal.aborted) return 'cancelled';
       if (!driveProblem) throw error;
       hasGivenUp = !PASSING.includes(driveProblem);
       await settings.update({ ...(hasGivenUp && NO_JOB), driveProblem });
-      return hasGivenUp ? 'stopped' : 'queued';
+      return hasGivenUp ? 'failed' : 'queued';
     } finally {
       running = undefined;
       progress.set(null);
@@ -89,7 +87,7 @@ export function createQueue(records: Records, link: Link): BackupQueue {
     const { autoBackup, backupQueued, driveConnected } = settings.get();
     if (backupQueued) return resume();
     if (!autoBackup || !driveConnected || hasGivenUp || (await database.read(isEmpty))) return;
-    if (Date.now() - ((await database.read(lastUploadAt)) ?? 0) >= WEEK_MS) await request();
+    if (await database.read(isWeeklyDue)) await request();
   }
 
   function cancel(): Promise<void> {
