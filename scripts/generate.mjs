@@ -1,6 +1,7 @@
 // Builds src/generated: what the app bundles but nobody edits.
 import { execSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { writePdfPage } from './pdfPage.mjs';
 
 const MIGRATIONS = 'src/lib/db/migrations';
 
@@ -11,5 +12,7 @@ const scripts = readdirSync(MIGRATIONS)
   .sort()
   .map((name) => readFileSync(`${MIGRATIONS}/${name}`, 'utf8'));
 writeFileSync('src/generated/migrations.json', JSON.stringify(scripts));
+
+writePdfPage('src/generated/pdfPage.json');
 
 execSync('lingui compile --workers 1', { stdio: ['ignore', 'ignore', 'inherit'] });

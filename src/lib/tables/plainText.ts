@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { t } from '@lingui/core/macro';
 import { analyse } from 'chardet';
+import { asOneTable } from './html';
 import { checkRowCount, damaged, unreadable } from './refusals';
 import type { Sheet } from './sheet';
 import { readSpreadsheet } from './spreadsheet';
@@ -31,7 +32,9 @@ function separatorOf(text: string): string {
 /** CSV, lines of text, or the HTML and XML that some systems save as ".xls". */
 export function readText(source: string): Sheet[] {
   if (source.includes('\0')) throw damaged();
-  if (/^\s*</.test(source) && /<table\b/i.test(source)) return readSpreadsheet(source.trimStart());
+  if (/^\s*<\?xml/.test(source) && /<(\w+:)?Workbook\b/.test(source))
+    return readSpreadsheet(source.trimStart());
+  if (/^\s*</.test(source) && /<table\b/i.test(source)) return readSpreadsheet(asOneTable(source));
 
   const text = source.replace(/\r\n?/g, '\n');
   const lineEnds = /[^\s;,|][^\n]*/g;

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { ImportScreen } from './ImportScreen';
+
+export function ScanScreen(): ReactElement {
+  return <ImportScreen start="camera" />;
+}

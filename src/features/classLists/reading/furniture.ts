@@ -1,0 +1,57 @@
+// What stands around a list without being part of it: letterheads, staff, dates, counts.
+import { isName, isNumber, plainWords } from './cells';
+
+const MONTH = 'ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik';
+const LETTERHEAD = new RegExp(
+  `\\b((ilk|orta|ana)?okulu|lisesi|koleji|mudurlugu|valiligi|kaymakamligi|bakanligi)\\b|^t c$|^20\\d\\d 20\\d\\d\\b|^\\d\\d? (${MONTH}) 20\\d\\d\\b`,
+);
+const DATE = /^\d{1,4}([./-])\d\d?\1\d{2,4}\b/;
+// Öğretmen, Müdür and Başkan are also surnames, so only their inflected forms count.
+const STAFF =
+  /\b(ogretmeni(n|nin)?|muduru|baskani|(mudur|baskan) (yrd|yard\w*)|rehber ogretmen|hazirlayan|uygundur|imza|teacher|principal)\b|^(ogretmen|mudur)\b/;
+const WORDING =
+  /\b(sinifi?|sube(si)?|liste(si)?|ogrenci\w*|ogretim|egitim|donemi?|dersi?|sayfa|tarihi?|cizelgesi|yoklama|ortalama\w*|raporu?|class|list|school|students?|report|average|page \d+)\b|^(kizlar|erkekler)$/;
+const COUNTS = /^(genel )?(toplam|total)\b|ogrenci sayisi|\bmevcu(t|du) \d|^(kiz|erkek)( sayisi)? \d/;
+
+export const isStaffLine = (text: string): boolean => STAFF.test(plainWords(text));
+
+export function isFurniture(text: string): boolean {
+  const words = plainWords(text);
+  return (
+    DATE.test(text) ||
+    /^(#|\/\/)\s*\D|^\D{2,40}:/.test(text) ||
+    [LETTERHEAD, STAFF, WORDING, COUNTS].some((pattern) => pattern.test(words))
+  );
+}
+
+export const isPersonName = (cell: string): boolean => isName(cell) && !isFurniture(cell);
+
+/** A line of text that starts with numbers and goes on with a name. Its first number may be misread. */
+export function isNumberedLine(line: string): boolean {
+  const name = /^(?:\S{1,4}\s)?[^\p{L}\d]*\d\P{L}*(\p{L}[\p{L}.'’]+(?:\s+\p{L}+)?)/u.exec(line)?.[1];
+  return !!name && !isFurniture(name) && !DATE.test(line) && !LETTERHEAD.test(plainWords(line));
+}
+
+/** Whether a row has both a number and a name. */
+export function isNumberedRow(cells: string[]): boolean {
+  const filled = cells.filter(Boolean);
+  const [first = ''] = filled;
+  if (isNumberedLine(first)) return true;
+  const isLabel = first.endsWith(':') || COUNTS.test(plainWords(filled.slice(0, 2).join(' ')));
+  return (
+    filled.some(isNumber) &&
+    filled.some(isPersonName) &&
+    (!isLabel || (filled.filter(isNumber).length === 1 && /^(kiz|erkek)$/.test(plainWords(first))))
+  );
+}
+
+/** A footer of counts, with the class's total if it gives one. */
+export function asFooter(text: string): { total?: number } | undefined {
+  const words = plainWords(text);
+  if (!COUNTS.test(words)) return undefined;
+  const total =
+    /\b(?:toplam|total|mevcut|mevcudu|^ogrenci sayisi)(?: ogrenci| students| sayisi)* (\d{1,2})\b/.exec(
+      words,
+    );
+  return { total: total ? Number(total[1]) : undefined };
+}
