@@ -1,6 +1,7 @@
 import type { SqlDriver } from '@/lib/db/database';
 import { openSqlite } from '@/lib/device/core/sqlite';
 import { UserError } from '@/lib/errors';
+import { loadAskedSample, offerSample } from '../sample/offerSample';
 
 declare global {
   interface Window {
@@ -28,6 +29,8 @@ export async function openBrowserDatabase(): Promise<SqlDriver> {
   isOnlyTab ||= await claimTab();
   if (!isOnlyTab) throw new UserError('Çetele is open in another tab. Close that tab, then try again.');
   const driver = await openSqlite();
+  await loadAskedSample(driver);
+  offerSample(driver);
   window.sql = (sql, params = []) => driver.all(sql, params);
   return driver;
 }

@@ -10,6 +10,7 @@ const INKS = {
   outlined: 'primary',
   plain: 'primary',
   neutral: 'secondary',
+  onDark: 'onDark',
   danger: 'onDark',
   dangerOutlined: 'danger',
 } as const;
@@ -114,6 +115,7 @@ const styles = StyleSheet.create({
   outlined: { backgroundColor: colors.card, borderColor: colors.primary },
   plain: { paddingHorizontal: space.xs },
   neutral: { backgroundColor: colors.card, borderColor: colors.fieldBorder },
+  onDark: { paddingHorizontal: space.sm, borderColor: colors.onDarkMuted },
   danger: { backgroundColor: colors.danger },
   dangerOutlined: { backgroundColor: colors.card, borderColor: tones.danger.border },
   iconButton: { alignItems: 'center' },

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: '17%',
     paddingHorizontal: space.sm,
     paddingVertical: 6,
     borderRadius: radius.small,

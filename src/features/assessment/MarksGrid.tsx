@@ -9,7 +9,8 @@ import type { Delta } from '@/features/participation/counts';
 import { COUNTER_WIDTH, ParticipationCounter } from '@/features/participation/ParticipationCounter';
 import { levelSign, levelSwatch } from '@/features/scales/levelLook';
 import type { Criterion, Level, Scale } from '@/features/scales/scale';
-import { countAssessed, levelOf, meanOf } from '@/features/scales/score';
+import { levelOf, meanOf } from '@/features/scales/score';
+import { partLabel } from '@/features/scales/wording';
 import { fullName, type Student } from '@/features/students/student';
 import { useLayout } from '@/hooks/useLayout';
 import { formatNumber } from '@/lib/numbers';
@@ -56,9 +57,9 @@ function StudentCell({
   onPress: () => void;
 }): ReactElement {
   const { student, marks, isAbsent } = row;
-  const [assessed, all] = [countAssessed(scale, marks), scale.criteria.length];
+
   const score = formatNumber(row.score);
-  const remarks = dotted(assessed > 0 && assessed < all && `${assessed}/${all}`, isAbsent && t`Absent`);
+  const remarks = dotted(partLabel(scale, marks), isAbsent && t`Absent`);
   return (
     <NameCell
       name={isWide ? fullName(student) : row.shortName}

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +7,7 @@ import { PageBody } from '@/components/Page';
 import { useParticipationTap } from '@/features/participation/useParticipationTap';
 import type { Criterion } from '@/features/scales/scale';
 import { useScaleActions } from '@/features/scales/useScaleActions';
+import { NoStudents } from '@/features/students/NoStudents';
 import type { Student } from '@/features/students/student';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { type UndoHistory, useUndoHistories } from '@/hooks/useUndo';
@@ -61,17 +61,7 @@ function Marking({ sheet, source, historyOf }: Props): ReactElement {
       />
       {rows.length === 0 ? (
         <PageBody>
-          <EmptyState
-            icon="users"
-            title={t`No students yet`}
-            message={t`The scale is ready. Add the class list to start marking.`}
-          >
-            <Button
-              label={t`Import list`}
-              icon="upload"
-              onPress={() => router.push(`/import?classId=${scale.classId}`)}
-            />
-          </EmptyState>
+          <NoStudents classId={scale.classId} />
         </PageBody>
       ) : (
         <>

@@ -6,6 +6,7 @@ import { type Period, rangeOf } from '@/features/schoolYear/calendar';
 import { isOnRoll, type Student } from '@/features/students/student';
 import { sum } from '@/lib/collections';
 import { isWithin } from '@/lib/dates';
+import { levelSwatches, type Swatch } from '@/theme/tokens';
 import type { ClassRecord, Result, ScoredItem } from './classRecord';
 
 export interface SummaryItem extends ScoredItem {
@@ -61,9 +62,32 @@ function spreadOf(averages: number[]): Band[] {
   });
 }
 
+/** A percentage's colour, by its band. */
+export function bandSwatch(percent: number): Swatch | undefined {
+  return levelSwatches[BAND_STARTS.filter((from) => percent >= from).length - 1];
+}
+
+/** "34/36": how many students have a score. */
+export function assessedShare(rows: SummaryRow[]): string {
+  return `${rows.filter(({ average }) => average !== null).length}/${rows.length}`;
+}
+
+export function countsIn(
+  record: ClassRecord,
+  period: Period,
+  studentId: string,
+): Pick<SummaryRow, 'participation' | 'absences'> {
+  const terms = period === 'year' ? [record.terms[1], record.terms[2]] : [record.terms[period]];
+  const taps = terms.flatMap((term) => term.participation.get(studentId) ?? []);
+  const days = terms.flatMap((term) => term.absences.get(studentId) ?? []);
+  return {
+    participation: { plus: sum(taps.map(({ plus }) => plus)), minus: sum(taps.map(({ minus }) => minus)) },
+    absences: { absent: sum(days.map(({ absent }) => absent)), late: sum(days.map(({ late }) => late)) },
+  };
+}
+
 export function summarise(record: ClassRecord, period: Period): Summary {
   const range = rangeOf(record.schoolClass.year, period);
-  const terms = period === 'year' ? [record.terms[1], record.terms[2]] : [record.terms[period]];
   const items = record.items
     .filter((item) => isWithin(item.date, range))
     .map((item) => ({ ...item, average: meanOf(item.results.map(({ score }) => score)) }))
@@ -77,18 +101,7 @@ export function summarise(record: ClassRecord, period: Period): Summary {
         const value = results[index]?.score ?? null;
         return value === null ? [] : [{ value, outOf }];
       });
-      const taps = terms.flatMap((term) => term.participation.get(student.id) ?? []);
-      const days = terms.flatMap((term) => term.absences.get(student.id) ?? []);
-      return {
-        student,
-        results,
-        average: meanPercent(scores),
-        participation: {
-          plus: sum(taps.map(({ plus }) => plus)),
-          minus: sum(taps.map(({ minus }) => minus)),
-        },
-        absences: { absent: sum(days.map(({ absent }) => absent)), late: sum(days.map(({ late }) => late)) },
-      };
+      return { student, results, average: meanPercent(scores), ...countsIn(record, period, student.id) };
     })
     .filter(({ student, average }) => isOnRoll(student, range.end) || average !== null);
 

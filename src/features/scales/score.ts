@@ -72,8 +72,8 @@ export function meanOf(figures: readonly (number | null)[]): number | null {
   return given.length ? divideRounded(sum(given.map(hundredths)), given.length * 10) / 10 : null;
 }
 
-/** The mean of scores taken as percentages, rounded once to one decimal. */
-export function meanPercent(scores: readonly Score[]): number | null {
+/** The mean of scores taken as percentages, rounded once, to one part in `parts`. */
+function roundedMean(scores: readonly Score[], parts: number): number | null {
   if (scores.length === 0) return null;
   const common = [...new Set(scores.map(({ outOf }) => outOf))].reduce(
     (product, outOf) => product * BigInt(outOf),
@@ -84,10 +84,15 @@ export function meanPercent(scores: readonly Score[]): number | null {
     0n,
   );
   const whole = common * BigInt(scores.length);
-  return Number((20n * total + whole) / (2n * whole)) / 10;
+  return Number((2n * BigInt(parts) * total + whole) / (2n * whole)) / parts;
+}
+
+/** An average, to one decimal. */
+export function meanPercent(scores: readonly Score[]): number | null {
+  return roundedMean(scores, 10);
 }
 
 /** The whole number that e-Okul takes. */
-export function outOfHundred({ value, outOf }: Score): number {
-  return divideRounded(hundredths(value), outOf);
+export function wholePercent(scores: readonly Score[]): number | null {
+  return roundedMean(scores, 1);
 }

@@ -45,15 +45,24 @@ export function rangeOf(calendar: Calendar, period: Period): DayRange {
   return { start: period === 2 ? turn : '0001-01-01', end: period === 1 ? addDays(turn, -1) : '9999-12-31' };
 }
 
-/** The year's weeks that have a school day, in order. Empty while the terms have no dates. */
-export function teachingWeeks({ term1Start, term1End, term2Start, term2End, breaks }: Calendar): DayRange[] {
-  if (!term1Start || !term1End || !term2Start || !term2End) return [];
+/** Whether the day is in a term and in no break. While the terms have no dates, any day of the year is. */
+export function isInSession(
+  { name, term1Start, term1End, term2Start, term2End, breaks }: Calendar,
+  day: Day,
+): boolean {
+  if (!term1Start || !term1End || !term2Start || !term2End) return yearOfDay(day) === name;
   const terms = [
     { start: term1Start, end: term1End },
     { start: term2Start, end: term2End },
   ];
-  const isSchoolDay = (day: Day): boolean =>
-    terms.some((term) => isWithin(day, term)) && !breaks.some((rest) => isWithin(day, rest));
+  return terms.some((term) => isWithin(day, term)) && !breaks.some((rest) => isWithin(day, rest));
+}
+
+/** The year's weeks that have a school day, in order. Empty while the terms have no dates. */
+export function teachingWeeks(calendar: Calendar): DayRange[] {
+  const { term1Start, term2End } = calendar;
+  if (!term1Start || !term2End) return [];
+  const isSchoolDay = (day: Day): boolean => isInSession(calendar, day);
 
   const weeks: DayRange[] = [];
   for (let monday = mondayOf(term1Start); monday <= term2End; monday = addDays(monday, 7)) {

@@ -21,6 +21,10 @@ export async function getYear(db: Db, name: string): Promise<SchoolYear> {
   return { ...current, ...bundledCalendar(name), active: current.name === name };
 }
 
+export function getYearOrActive(db: Db, name: string | undefined): Promise<SchoolYear> {
+  return name ? getYear(db, name) : getActiveYear(db);
+}
+
 /** Stores the year if it is new. */
 export async function saveYear(
   db: Db,

@@ -1,14 +1,23 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Option } from '@/components/fields/Select';
 import { layout } from '@/components/layout';
 import { RowNumber } from '@/components/Table';
 import { Text } from '@/components/Text';
 import { dotted } from '@/lib/text';
-import { fullName, type StudentFields } from './student';
+import { fullName, type Student, type StudentFields } from './student';
 
 export function numberLabel({ schoolNo }: StudentFields): string {
   return schoolNo && t`No. ${schoolNo}`;
+}
+
+export function studentOptions(students: Student[]): Option<string>[] {
+  return students.map((student) => ({
+    value: student.id,
+    label: fullName(student),
+    hint: numberLabel(student),
+  }));
 }
 
 interface Props {

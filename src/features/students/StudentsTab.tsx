@@ -14,6 +14,7 @@ import { Table } from '@/components/Table';
 import { useClassId } from '@/features/classes/useClass';
 import { useWrite } from '@/hooks/useWrite';
 import { idsOf } from '@/lib/collections';
+import { NoStudents } from './NoStudents';
 import { reorderStudents } from './repository';
 import { byName, bySchoolNo, fullName, matchesStudent, type Student } from './student';
 import { StudentLink } from './StudentLink';
@@ -30,14 +31,7 @@ function Roll({ classId, students }: { classId: string; students: Student[] }): 
   if (students.length === 0) {
     return (
       <PageBody>
-        <EmptyState
-          icon="users"
-          title={t`No students yet`}
-          message={t`Bring in the list from e-Okul, a file or a photo, or type the names.`}
-        >
-          <Button label={t`Import list`} icon="upload" onPress={importList} />
-          <Button label={t`Add student`} icon="user-plus" kind="outlined" onPress={() => void add(classId)} />
-        </EmptyState>
+        <NoStudents classId={classId} />
       </PageBody>
     );
   }

@@ -1,7 +1,7 @@
 import { and, eq, not } from 'drizzle-orm';
 import { deleteRound, newRound, saveRound } from '@/features/assessment/repository';
 import { copyScale } from '@/features/scales/copyScale';
-import { outOfHundred, scoreOf } from '@/features/scales/score';
+import { scoreOf, wholePercent } from '@/features/scales/score';
 import { listStudents } from '@/features/students/repository';
 import { idsOf } from '@/lib/collections';
 import { isAmong } from '@/lib/db/bulk';
@@ -63,7 +63,8 @@ export async function updateTask(db: Db, taskId: string, draft: TaskDraft): Prom
 
   const kept = rows.map(({ progress, marks }): Progress => {
     const value = rubric && scoreOf(rubric, marks);
-    const plain = rubric && value !== null ? outOfHundred({ value, outOf: rubric.maxScore }) : progress.score;
+    const plain =
+      rubric && value !== null ? wholePercent([{ value, outOf: rubric.maxScore }]) : progress.score;
     const stepIndex = stepsDoneAfterEdit(
       progress.stepIndex,
       draft.steps.map(({ origin }) => origin),

@@ -1,9 +1,21 @@
 import { t } from '@lingui/core/macro';
+import { formatDay } from '@/lib/dates';
+import { dotted } from '@/lib/text';
 import type { Tone } from '@/theme/tokens';
 import type { Task, TaskState } from './task';
 
 export function taskKindName(kind: Task['kind']): string {
   return kind === 'project' ? t`Project` : t`Performance task`;
+}
+
+export function taskOutline({ kind, dueOn }: Task): string {
+  const date = formatDay(dueOn, 'short');
+  return dotted(taskKindName(kind), t`due ${date}`);
+}
+
+/** The last step that is done. */
+export function stepName({ steps }: Task, stepsDone: number): string {
+  return steps[stepsDone - 1] ?? t`Not started`;
 }
 
 export function stateLook(state: TaskState): { label: string; tone: Tone } {

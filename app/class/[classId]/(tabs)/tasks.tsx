@@ -1,0 +1,1 @@
+export { TasksTab as default } from '@/features/tasks/TasksTab';

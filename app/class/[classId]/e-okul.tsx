@@ -1,0 +1,1 @@
+export { EokulScreen as default } from '@/features/reports/EokulScreen';

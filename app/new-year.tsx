@@ -1,0 +1,1 @@
+export { NewYearScreen as default } from '@/features/newYear/NewYearScreen';

@@ -1,0 +1,1 @@
+export { OverallScreen as default } from '@/features/reports/OverallScreen';

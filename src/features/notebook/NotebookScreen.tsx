@@ -1,0 +1,152 @@
+import { t } from '@lingui/core/macro';
+import type { QueryKey } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { SummaryPanel } from '@/components/figures';
+import { layout } from '@/components/layout';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Table } from '@/components/Table';
+import { type Tab, UnderlineTabs } from '@/components/UnderlineTabs';
+import { UndoButton } from '@/components/UndoButton';
+import { PresenceButtons, presenceLooks } from '@/features/attendance/PresenceButtons';
+import { type Presence, setPresence } from '@/features/attendance/repository';
+import { classTitle } from '@/features/classes/classTitle';
+import { useClassId } from '@/features/classes/useClass';
+import { ParticipationCounter } from '@/features/participation/ParticipationCounter';
+import { useParticipationTap } from '@/features/participation/useParticipationTap';
+import { NoStudents } from '@/features/students/NoStudents';
+import { fullName } from '@/features/students/student';
+import { StudentLink } from '@/features/students/StudentLink';
+import { withRows } from '@/features/students/withRows';
+import { useRead } from '@/hooks/useRead';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useStayAwake } from '@/hooks/useStayAwake';
+import { useToday } from '@/hooks/useToday';
+import { useUndo } from '@/hooks/useUndo';
+import { useQuickWrite } from '@/hooks/useWrite';
+import { type Day, formatDay } from '@/lib/dates';
+import { type Lesson, type LessonRow, loadLesson } from './lesson';
+import { useFairTurn } from './useFairTurn';
+import { WeekPanel } from './WeekPanel';
+
+type Mode = 'participation' | 'attendance';
+
+const keyOf = (row: LessonRow): string => row.student.id;
+
+function Notebook({
+  lesson: { schoolClass, plan, rows },
+  queryKey,
+  today,
+}: {
+  lesson: Lesson;
+  queryKey: QueryKey;
+  today: Day;
+}): ReactElement {
+  const [mode, setMode] = useState<Mode>('participation');
+  const quickWrite = useQuickWrite();
+  const history = useUndo(`${today} ${rows.map(keyOf).join()}`);
+  const onTap = useParticipationTap(queryKey, history);
+  const giveTurn = useFairTurn(rows, onTap);
+
+  const onPresence = useStableCallback(({ student, presence: before }: LessonRow, after: Presence) => {
+    const save = (presence: Presence): Promise<boolean> =>
+      quickWrite(
+        queryKey,
+        (data: Lesson) => withRows(data, [student.id], (row) => ({ ...row, presence })),
+        (db) => setPresence(db, student.id, today, presence),
+      );
+    history.record(save(after), () => save(before));
+  });
+
+  const renderRow = useCallback(
+    (row: LessonRow) => (
+      <View style={[layout.tightRow, styles.row]}>
+        <StudentLink
+          student={row.student}
+          detail={
+            row.presence === 'present'
+              ? ''
+              : presenceLooks().find(({ value }) => value === row.presence)?.label
+          }
+        />
+        {mode === 'participation' ? (
+          <ParticipationCounter student={row.student} counts={row.counts} onTap={onTap} />
+        ) : (
+          <PresenceButtons
+            name={fullName(row.student)}
+            presence={row.presence}
+            onChange={(presence) => onPresence(row, presence)}
+          />
+        )}
+      </View>
+    ),
+    [mode, onTap, onPresence],
+  );
+
+  const tabs: Tab<Mode>[] = [
+    { value: 'participation', label: t`Participation`, icon: 'message-circle' },
+    { value: 'attendance', label: t`Who is here`, icon: 'user-check' },
+  ];
+  const counts = presenceLooks().map(({ value, label }) => ({
+    label,
+    value: rows.filter(({ presence }) => presence === value).length,
+  }));
+
+  return (
+    <Page
+      title={classTitle(schoolClass)}
+      subtitle={formatDay(today, 'full')}
+      actions={
+        <IconButton
+          icon="smile"
+          label={t`Log behaviour`}
+          onPress={() => router.push(`/class/${schoolClass.id}/behaviour`)}
+        />
+      }
+      scroll={false}
+      footer={
+        <>
+          <UndoButton history={history} />
+          <Button label={t`Pick a student`} icon="shuffle" onPress={giveTurn} grow />
+        </>
+      }
+    >
+      <Table
+        items={rows}
+        keyOf={keyOf}
+        head={[t`Student`, mode === 'participation' ? t`This term` : t`Today`]}
+        renderRow={renderRow}
+        header={
+          <>
+            <WeekPanel classId={schoolClass.id} plan={plan} today={today} />
+            {rows.length === 0 ? (
+              <NoStudents classId={schoolClass.id} />
+            ) : (
+              <UnderlineTabs tabs={tabs} value={mode} onChange={setMode} />
+            )}
+            {mode === 'attendance' && (
+              <SummaryPanel title={t`Your own record, not official attendance`} figures={counts} />
+            )}
+          </>
+        }
+      />
+    </Page>
+  );
+}
+
+export function NotebookScreen(): ReactElement {
+  const classId = useClassId();
+  const today = useToday();
+  const key = ['lesson', classId, today];
+  useStayAwake();
+  return (
+    <Loaded query={useRead(key, (db) => loadLesson(db, classId, today))} as="page">
+      {(lesson) => <Notebook lesson={lesson} queryKey={key} today={today} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 2 } });
