@@ -1,13 +1,11 @@
 import { groupBy } from '@/lib/collections';
-import { daysBetween } from '@/lib/dates';
 import { fold } from '@/lib/text';
 import { outcomeKey, type PlanRow } from './plan';
 
-export interface CarriedOver {
-  /** The new plan. A row that continues an old one has its id and its reached mark. */
-  rows: PlanRow[];
-  /** Old rows that are gone, each with the row that takes over its criteria, if its outcome remains. */
-  gone: { row: PlanRow; heirId: string | null }[];
+interface GoneRow {
+  row: PlanRow;
+  /** The row that takes over its criteria, if its outcome remains. */
+  heirId: string | null;
 }
 
 type KeyOf = (row: PlanRow) => string;
@@ -47,17 +45,16 @@ function pairRows(before: readonly PlanRow[], after: readonly PlanRow[]): Map<Pl
   return pairs;
 }
 
-/** Lets a new plan take the place of an old one. Both are in plan order. */
-export function carryOver(before: readonly PlanRow[], after: readonly PlanRow[]): CarriedOver {
+/** The new plan, in which a row that continues an old one has its id and reached mark. Both are in plan order. */
+export function carryOver(before: readonly PlanRow[], after: readonly PlanRow[]): PlanRow[] {
   const pairs = pairRows(before, after);
-  const rows = after.map((row) => {
+  return after.map((row) => {
     const { id, reached, reachedOn } = pairs.get(row) ?? row;
     return { ...row, id, reached, reachedOn };
   });
-  return { rows, gone: goneRows(before, rows) };
 }
 
-export function goneRows(before: readonly PlanRow[], after: readonly PlanRow[]): CarriedOver['gone'] {
+export function goneRows(before: readonly PlanRow[], after: readonly PlanRow[]): GoneRow[] {
   const kept = new Set(after.map((row) => row.id));
   const heirBy = (keyOf: KeyOf): ((row: PlanRow) => string | undefined) => {
     const rows = groupBy(after, keyOf);

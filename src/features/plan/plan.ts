@@ -9,7 +9,11 @@ export type Outcome = Pick<PlanRow, 'outcomeCode' | 'outcomeText'>;
 /** A week's place in the year. */
 export type Slot = Pick<PlanRow, 'weekNo' | 'startDate' | 'endDate'>;
 
-export interface Week extends Slot, Pick<PlanRow, 'unit' | 'topic'> {
+export interface WeekContent extends Pick<PlanRow, 'unit' | 'topic'> {
+  outcomes: Outcome[];
+}
+
+export interface Week extends Slot, WeekContent {
   /** Whether every row is. */
   reached: boolean;
   /** Never empty: a week without outcomes has one blank row. */
@@ -22,6 +26,10 @@ export type CurrentWeek = { kind: 'current' | 'next'; week: Week } | { kind: 'fi
 
 export function hasOutcome({ outcomeCode, outcomeText }: Outcome): boolean {
   return outcomeCode !== '' || outcomeText !== '';
+}
+
+export function isBlank({ unit, topic, outcomes }: WeekContent): boolean {
+  return !unit && !topic && outcomes.length === 0;
 }
 
 /** What makes two rows the same outcome: the code, else the text. Empty for a blank row. */

@@ -64,7 +64,7 @@ export async function savePlan(db: Db, before: PlanRow[], after: PlanRow[]): Pro
 export async function replacePlan(db: Db, classId: string, rows: readonly PlanRow[]): Promise<void> {
   const before = await listPlanRows(db, classId);
   const fresh = rows.map((row) => ({ ...row, id: newId(), classId, reached: false, reachedOn: null }));
-  await savePlan(db, before, carryOver(before, fresh).rows);
+  await savePlan(db, before, carryOver(before, fresh));
 }
 
 /** Re-dates the copy when the classes' years differ. The source's reached marks stay behind. */

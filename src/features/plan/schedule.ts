@@ -39,6 +39,15 @@ export function numberWeeks(weeks: readonly Dated[], calendar: Calendar): number
   return numbers.map((number) => (last = Math.max(number, last + 1)));
 }
 
+/** The weeks on their own dates, numbered within the limit. */
+export function numberedSlots(weeks: readonly Dated[], calendar: Calendar): Slot[] {
+  const numbers = numberWeeks(weeks, calendar);
+  return weeks.map(({ startDate, endDate }, index) => {
+    const highest = Math.max(LIMITS.planWeeks - weeks.length, 0) + index + 1;
+    return { weekNo: Math.min(numbers[index] ?? highest, highest), startDate, endDate };
+  });
+}
+
 /** Where each week of one calendar falls in another. Those that no longer fit share the last week. */
 export function redatedSlots(weeks: readonly Dated[], from: Calendar, to: Calendar): Slot[] {
   const slots = slotsOf(to);
@@ -56,6 +65,25 @@ export function shiftedSlots(weeks: readonly Slot[], weekNo: number, calendar: C
     if (following && (keepsGaps || !free || free.endDate >= following.startDate)) return following;
     return free && week.weekNo < LIMITS.planWeeks ? { ...free, weekNo: week.weekNo + 1 } : week;
   });
+}
+
+/** The opposite of a shift. Undefined unless the teaching week before `weekNo` is free. */
+export function pulledSlots(weeks: readonly Slot[], weekNo: number, calendar: Calendar): Slot[] | undefined {
+  const slots = slotsOf(calendar);
+  const keepsGaps = isContinuous(calendarNumbers(weeks, slots));
+  const freeBefore = (week: Slot, above: Slot | undefined): Slot | undefined => {
+    const free = slots.findLast(
+      (slot) => slot.endDate < week.startDate && slot.startDate > (above?.endDate ?? ''),
+    );
+    return free && week.weekNo - 1 > (above?.weekNo ?? 0) ? { ...free, weekNo: week.weekNo - 1 } : undefined;
+  };
+  const pulled = weeks.map((week, index) => {
+    const above = weeks[index - 1];
+    if (week.weekNo < weekNo) return week;
+    if (week.weekNo === weekNo) return freeBefore(week, above);
+    return keepsGaps ? above : (freeBefore(week, above) ?? above);
+  });
+  return pulled.every((slot) => slot !== undefined) ? pulled : undefined;
 }
 
 /** How many weeks join another one. */

@@ -1,0 +1,1 @@
+export { PlanImportScreen as default } from '@/features/plan/import/PlanImportScreen';
