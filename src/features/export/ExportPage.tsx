@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -56,6 +57,7 @@ export function ExportPage({
   const [enlarged, setEnlarged] = useState(false);
   const [job, setJob] = useState<{ action: 'print' | 'share'; progress?: number }>();
   useAskForNames(year, !!document);
+  usePreventRemove(enlarged, () => setEnlarged(false));
 
   const formats: Format[] = withSpreadsheet ? ['pdf', 'docx', 'xlsx'] : ['pdf', 'docx'];
   const format = formats.includes(wanted) ? wanted : 'pdf';

@@ -59,10 +59,10 @@ export function choose(material: Material, wish: Wish, today: Day): Choice {
   const suits = ({ task, scale }: ScoredItem): boolean =>
     kind === 'rubrics' ? !!scale : !!task === (kind === 'task');
   const items = material.items.filter(suits).reverse();
-  const item = pick(
-    items,
-    kind === 'scale' ? wish.roundId : kind === 'task' ? wish.taskId : (wish.taskId ?? wish.roundId),
-  );
+  const itemId =
+    kind === 'scale' ? wish.roundId : kind === 'task' ? wish.taskId : (wish.taskId ?? wish.roundId);
+  const scored = items.find(({ results }) => results.some(({ score }) => score !== null));
+  const item = pick(items, itemId ?? scored?.id);
 
   const noted = material.notes.find(({ id }) => id === wish.noteId);
   const student = pick(

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { pickOne } from '@/components/dialogs/pickers';

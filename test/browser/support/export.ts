@@ -6,6 +6,7 @@ import { control, dialog, sql, tap } from './app';
 /** Opens the app and stores classes that are written out as plain data. Go to a route afterwards. */
 export async function seedClasses(page, ...seeds) {
   await page.goto('/');
+  await page.getByRole('button').first().waitFor();
   for (const [query, params] of seeds.flatMap(seedStatements)) await sql(page, query, params);
 }
 

@@ -1,17 +1,14 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { confirm, showMenu } from '@/components/dialogs/prompts';
 import { SummaryPanel } from '@/components/figures';
 import { List, type ListRef } from '@/components/List';
 import { PageBody } from '@/components/Page';
 import { ProgressBar } from '@/components/ProgressBar';
-import { useLayout } from '@/hooks/useLayout';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useToday } from '@/hooks/useToday';
-import { space } from '@/theme/tokens';
 import { EstimateNotice } from '../EstimateNotice';
 import { currentWeek, toWeeks, type Week } from '../plan';
 import { isBehind, progressOf } from '../progress';
@@ -24,7 +21,6 @@ import { type Standing, WeekCard } from './WeekCard';
 export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
   const path = `/class/${schoolClass.id}` as const;
   const today = useToday();
-  const { gutter, isShort } = useLayout();
   const list = useRef<ListRef<Week>>(null);
   const weeks = useMemo(() => toWeeks(rows), [rows]);
   const markReached = useMarkReached(schoolClass.id);
@@ -32,8 +28,19 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
 
   const now = currentWeek(weeks, today);
   const nowIndex = 'week' in now ? weeks.indexOf(now.week) : weeks.length - 1;
-  const [openingIndex] = useState(nowIndex);
   const { total, reached, behind, left } = progressOf(weeks, today);
+
+  // The list opens at the current week. Unfolded, it stays beside it, at the week before.
+  const [unfoldedAt, setUnfoldedAt] = useState<number>();
+  const folded = unfoldedAt === undefined ? nowIndex : 0;
+  useEffect(() => {
+    if (unfoldedAt) void list.current?.scrollToIndex({ index: unfoldedAt - 1, viewPosition: 0.5 });
+  }, [unfoldedAt]);
+
+  function showToday(): void {
+    setUnfoldedAt(undefined);
+    list.current?.scrollToTop();
+  }
 
   function standingOf(week: Week): Standing {
     if ('week' in now && now.week === week) return now.kind;
@@ -73,7 +80,7 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
     ]);
   });
 
-  const summary = (
+  const header = (
     <>
       <SummaryPanel
         title={now.kind === 'finished' ? t`Plan finished` : undefined}
@@ -87,6 +94,14 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
       </SummaryPanel>
       <EstimateNotice calendar={schoolClass.year} />
       <OtherYearNotice schoolClass={schoolClass} weeks={weeks} />
+      {folded > 0 && (
+        <Button
+          label={plural(folded, { one: 'Show # earlier week', other: 'Show # earlier weeks' })}
+          icon="chevrons-up"
+          kind="outlined"
+          onPress={() => setUnfoldedAt(nowIndex)}
+        />
+      )}
     </>
   );
 
@@ -95,11 +110,7 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
       scroll={false}
       footer={
         <>
-          <Button
-            label={t`Today`}
-            kind="neutral"
-            onPress={() => void list.current?.scrollToIndex({ index: nowIndex })}
-          />
+          <Button label={t`Today`} kind="neutral" onPress={showToday} />
           <Button label={t`Notebook`} icon="book-open" onPress={() => router.push(`${path}/notebook`)} grow />
           <IconButton
             icon="sliders"
@@ -110,13 +121,11 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
         </>
       }
     >
-      {!isShort && <View style={[styles.summary, { paddingHorizontal: gutter }]}>{summary}</View>}
       <List
         ref={list}
-        items={weeks}
+        items={weeks.slice(folded)}
         keyOf={(week) => String(week.weekNo)}
-        initialScrollIndex={openingIndex}
-        header={isShort && summary}
+        header={header}
         renderItem={(week) => (
           <WeekCard
             week={week}
@@ -130,5 +139,3 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
     </PageBody>
   );
 }
-
-const styles = StyleSheet.create({ summary: { paddingVertical: space.sm } });
