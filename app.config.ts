@@ -61,6 +61,7 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    './plugins/withBundledTextRecognition',
     ['expo-local-authentication', { faceIDPermission }],
     // Its rules also keep the database out of Android's phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission }],
