@@ -129,3 +129,24 @@ test('a missing task and a file that cannot be made each say what to do', async 
   await expect(text(page, "Couldn't make the file. Try again.")).toBeVisible();
   expect((await shareAs(page, 'PDF')).lines).toContain('1 7 Işıl Çağlar');
 });
+
+test("eight classes' term paperwork takes six taps or fewer from Home", async ({ page }) => {
+  const classNames = [...'ABCDEFGH'].map((letter) => `7-${letter}`);
+  const tasks = [{ title: 'Volcano', scale: 0, marks: [[4, 4]], progress: [{}] }];
+  await seedClasses(page, ...classNames.map((name) => ({ ...marked(2, 2), id: name, name, tasks })));
+  let tapCount = 0;
+  await page.exposeFunction('countTap', () => tapCount++);
+  await page.addInitScript(() => addEventListener('pointerdown', () => window.countTap(), true));
+  await page.goto('/');
+
+  await tap(page, 'Export the term');
+  await skipNames(page);
+  const { lines } = await shareAs(page, 'PDF');
+
+  expect(lines.filter((line) => line.startsWith('CLASS '))).toEqual(
+    classNames.flatMap((name) =>
+      ['LAB WORK', 'VOLCANO'].map((title) => `CLASS ${name} SCIENCE COURSE TERM 1 ${title}`),
+    ),
+  );
+  expect(tapCount).toBe(4);
+});

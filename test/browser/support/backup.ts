@@ -1,33 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { button, dialog, expect, field, setToday, tap, text, TODAY } from './app';
 
-/** An account at the stand-in Google that no other test uses. */
-export const newAccount = () => `${randomUUID()}@example.test`;
+/** Returns an address at the stand-in Google that no other test uses. */
+export const createAccount = () => `${randomUUID()}@example.test`;
 
-/** Switches faults on, ends tokens or adds files; gives the account's files and the steps asked of it. */
-export async function google(page, account, orders = {}) {
+export async function listDriveFiles(page, account) {
   const port = Number(new URL(page.url()).port) + 1;
-  const reply = await fetch(`http://localhost:${port}/google/control?account=${account}`, {
+  const response = await fetch(`http://localhost:${port}/google/control?account=${account}`, {
     method: 'POST',
-    body: JSON.stringify(orders),
   });
-  return reply.json();
+  return (await response.json()).files;
 }
 
-/** A fresh browser profile, on Home: the app as reinstalled. Close its context when done. */
-export async function newPhone(browser, day = TODAY) {
+/** Opens Home in a new browser profile, as after a reinstall. The caller closes its context. */
+export async function openFreshProfile(browser) {
   const page = await (await browser.newContext()).newPage();
-  await setToday(page, day);
+  await setToday(page, TODAY);
   await page.goto('/');
   return page;
 }
 
 // The steps below start on /settings/backup.
 
-export async function connectDrive(page, account, { start = 'Connect Google Drive', answer = 'Allow' } = {}) {
-  const [consent] = await Promise.all([page.waitForEvent('popup'), tap(page, start)]);
+export async function connectDrive(page, account) {
+  const [consent] = await Promise.all([page.waitForEvent('popup'), tap(page, 'Connect Google Drive')]);
   await consent.getByLabel('Account').fill(account);
-  await Promise.all([consent.waitForEvent('close'), button(consent, answer).click({ noWaitAfter: true })]);
+  await Promise.all([consent.waitForEvent('close'), button(consent, 'Allow').click({ noWaitAfter: true })]);
+  await expect(page.getByText('Connected', { exact: true })).toBeVisible();
 }
 
 export async function backUpNow(page) {
@@ -42,21 +41,14 @@ export async function confirmRestore(page) {
   await page.waitForURL((url) => url.pathname === '/', { timeout: 60_000 });
 }
 
-/** On an empty app: connects, and takes the newest backup that it is offered. */
-export async function restoreNewest(page, account) {
-  await connectDrive(page, account);
-  await tap(page.getByRole('dialog', { name: 'Backup found' }), 'Restore');
-  await confirmRestore(page);
-}
-
-/** Gives the saved file's path. */
+/** Returns the saved file's path. */
 export async function saveBackupFile(page) {
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save a backup file')]);
   await tap(page, "Yes, it's saved");
   return download.path();
 }
 
-/** `file` is a path, or `{ name, mimeType, buffer }`. Go on with `confirmRestore`. */
+/** `file` is a path, or `{ name, mimeType, buffer }`. Continue with `confirmRestore`. */
 export async function pickBackupFile(page, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Restore from a file')]);
   await chooser.setFiles(file);

@@ -49,7 +49,7 @@ test.each([
   ['<script>', '<script>'],
   ['=1+1', '=1+1'],
   ['</w:t>&amp;]]>"$&', '</w:t>&amp;]]>"$&'],
-  ['_x0041_', '_x0041_'],
+  ['_x0041_x005f_', '_x0041_x005f_'],
   ['A\u0000d\u0007\u001ba\ufffe\ud800', 'Ada'],
 ])('%j stays text in every document and format', async (typed, printed) => {
   const material = await materialOf(classOf(typed.replace('\ud800', '').replace('\u0000', '')));
