@@ -3,7 +3,7 @@ import type { Calendar } from '@/features/schoolYear/calendar';
 import { expectedWeeks, hasDates } from '@/features/schoolYear/estimate';
 import { groupBy } from '@/lib/collections';
 import { dotted } from '@/lib/text';
-import { hasOutcome, type PlanRow, type Slot, type Week } from './plan';
+import { hasOutcome, outcomeLabel, type PlanRow, type Slot, type Week } from './plan';
 
 type Dated = Pick<Slot, 'startDate' | 'endDate'>;
 
@@ -48,9 +48,26 @@ export function numberedSlots(weeks: readonly Dated[], calendar: Calendar): Slot
   });
 }
 
-/** Where each week of one calendar falls in another. Those that no longer fit share the last week. */
+export function overlaps(a: Dated, b: Dated): boolean {
+  return a.startDate <= b.endDate && b.startDate <= a.endDate;
+}
+
+/** The teaching weeks that a continuous plan skips: lost weeks, and holidays that `slots` does not exclude. */
+function findSkippedSlots(weeks: readonly Dated[], slots: Slot[]): Slot[] {
+  const numbers = calendarNumbers(weeks, slots);
+  if (!isContinuous(numbers)) return [];
+  return slots.slice(numbers[0], numbers.at(-1)).filter(({ weekNo }) => !numbers.includes(weekNo));
+}
+
+/**
+ * Maps each week from calendar `from` to calendar `to`. Weeks that no longer fit share the last slot.
+ * Skipped weeks stay empty on their own dates, so they survive a corrected calendar but not a new year.
+ */
 export function redatedSlots(weeks: readonly Dated[], from: Calendar, to: Calendar): Slot[] {
-  const slots = slotsOf(to);
+  const skipped = findSkippedSlots(weeks, slotsOf(from));
+  const slots = slotsOf(to).filter(
+    (slot, index, all) => index === all.length - 1 || !skipped.some((other) => overlaps(slot, other)),
+  );
   return numberWeeks(weeks, from).map((weekNo) => slots[Math.min(weekNo, slots.length) - 1] as Slot);
 }
 
@@ -95,6 +112,14 @@ export function joinDistinct(texts: readonly string[]): string {
   return dotted(...new Set(texts.flatMap((text) => text.split(' · '))));
 }
 
+/** One row per distinct outcome, or one blank row. Of duplicate rows, an unreached one is kept. */
+function mergeRows(rows: PlanRow[]): PlanRow[] {
+  const candidates = rows.some(hasOutcome) ? rows.filter(hasOutcome) : rows;
+  return [...groupBy(candidates, outcomeLabel).values()].map(
+    (duplicates) => duplicates.find((row) => !row.reached) ?? (duplicates[0] as PlanRow),
+  );
+}
+
 /** The rows of each week in its new slot. Weeks that share a slot become one, and keep every outcome. */
 export function moveWeeks(weeks: readonly Week[], slots: readonly Slot[]): PlanRow[] {
   const moves = weeks.map((week, index) => ({ ...week, slot: slots[index] as Slot }));
@@ -103,8 +128,7 @@ export function moveWeeks(weeks: readonly Week[], slots: readonly Slot[]): PlanR
     const unit = joinDistinct(joined.map((week) => week.unit));
     const topic = joinDistinct(joined.map((week) => week.topic));
     const rows = joined.flatMap((week) => week.rows);
-    const blank = rows.find((row) => !row.reached) ?? (rows[0] as PlanRow);
-    return (rows.some(hasOutcome) ? rows.filter(hasOutcome) : [blank]).map((row, orderIndex) => ({
+    return (joined.length > 1 ? mergeRows(rows) : rows).map((row, orderIndex) => ({
       ...row,
       ...{ weekNo, startDate, endDate, unit, topic, orderIndex },
     }));

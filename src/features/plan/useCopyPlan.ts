@@ -9,18 +9,24 @@ import type { Db } from '@/lib/db/database';
 import { toast } from '@/lib/toast';
 import { carryOver } from './carryOver';
 import { lossOf } from './editing';
-import { copyPlan, listPlanRows } from './repository';
+import type { PlanRow } from './plan';
+import { listPlanRows, replacePlan } from './repository';
 import { describeLoss, sentences } from './wording';
 
-/** Empty when none of the classes has a plan yet. */
-async function describeReplaced(db: Db, fromId: string, toIds: string[]): Promise<string> {
-  const source = await listPlanRows(db, fromId);
+/** The rows that replace the plan of class `classId`. */
+interface PlanCopy {
+  classId: string;
+  rows: PlanRow[];
+}
+
+/** Empty when none of the target classes has a plan yet. */
+async function describeReplaced(db: Db, copies: PlanCopy[]): Promise<string> {
   const titles: string[] = [];
   const total = { reached: 0, links: 0 };
-  for (const id of toIds) {
-    if ((await listPlanRows(db, id)).length === 0) continue;
-    titles.push(classTitle(await getClass(db, id)));
-    const { reached, links } = await lossOf(db, id, (rows) => carryOver(rows, source));
+  for (const { classId, rows } of copies) {
+    if ((await listPlanRows(db, classId)).length === 0) continue;
+    titles.push(classTitle(await getClass(db, classId)));
+    const { reached, links } = await lossOf(db, classId, (storedRows) => carryOver(storedRows, rows));
     total.reached += reached;
     total.links += links;
   }
@@ -28,29 +34,34 @@ async function describeReplaced(db: Db, fromId: string, toIds: string[]): Promis
   return names && sentences(t`These classes already have a plan: ${names}.`, describeLoss(total));
 }
 
-/** Asks which classes get this class's plan, and copies it to them. */
-export function useCopyPlan(classId: string): () => Promise<void> {
+/** Saves all copies in one transaction, after a confirmation if any of them replaces a plan. */
+export function useSavePlanCopies(): (copies: PlanCopy[]) => Promise<void> {
   const { database } = useServices();
   const write = useWrite();
 
-  return async () => {
-    const ids = await pickOtherClasses(
-      database,
-      classId,
-      t`Each class gets this plan and keeps its own reached marks.`,
-    );
-    if (!ids) return;
-    const message = await database.read((db) => describeReplaced(db, classId, ids));
-    if (
-      message &&
-      !(await confirm({ title: t`Replace the plan?`, message, tone: 'warning', action: t`Replace` }))
-    )
-      return;
+  return async (copies) => {
+    const message = await database.read((db) => describeReplaced(db, copies));
+    const question = { title: t`Replace the plan?`, message, action: t`Replace` };
+    if (message && !(await confirm({ ...question, tone: 'warning' }))) return;
 
     const saved = await write(async (db) => {
-      for (const id of ids) await copyPlan(db, classId, id);
+      for (const { classId, rows } of copies) await replacePlan(db, classId, rows);
     });
-    const count = ids.length;
+    const count = copies.length;
     if (saved) toast(plural(count, { one: 'Plan copied to # class', other: 'Plan copied to # classes' }));
+  };
+}
+
+/** Asks which classes get the plan of class `sourceId`, and copies it to them. */
+export function useCopyPlan(sourceId: string): () => Promise<void> {
+  const { database } = useServices();
+  const saveCopies = useSavePlanCopies();
+
+  return async () => {
+    const message = t`Each class gets this plan and keeps its own reached marks.`;
+    const targetIds = await pickOtherClasses(database, sourceId, message);
+    if (!targetIds) return;
+    const rows = await database.read((db) => listPlanRows(db, sourceId));
+    await saveCopies(targetIds.map((classId) => ({ classId, rows })));
   };
 }

@@ -4,7 +4,7 @@ import { byId } from '@/lib/collections';
 import { addDays, type Day, mondayOf } from '@/lib/dates';
 import { newId } from '@/lib/ids';
 import { hasOutcome, type Outcome, type PlanRow, type Slot, toWeeks, type WeekContent } from './plan';
-import { slotsOf } from './schedule';
+import { overlaps, slotsOf } from './schedule';
 
 /** A week as it is typed or imported. An outcome with a `rowId` is a stored one. */
 export interface WeekFields extends Slot, WeekContent {
@@ -15,11 +15,14 @@ export interface WeekFields extends Slot, WeekContent {
 export function rowsOfWeek(classId: string, week: WeekFields, stored: readonly PlanRow[] = []): PlanRow[] {
   const { weekNo, startDate, endDate, unit, topic } = week;
   const outcomes = week.outcomes.filter(hasOutcome);
-  const blank = { outcomeCode: '', outcomeText: '', rowId: stored.find((row) => !hasOutcome(row))?.id };
+  const blank = { outcomeCode: '', outcomeText: '', rowId: undefined };
+  const blankRow = stored.find((row) => !hasOutcome(row));
   const storedById = byId(stored);
   return (outcomes.length > 0 ? outcomes : [blank]).map(
     ({ rowId = '', outcomeCode, outcomeText }, orderIndex) => {
-      const { id = newId(), reached = false, reachedOn = null } = storedById.get(rowId) ?? {};
+      // The first outcome of a week that had none takes over the blank row and its reached mark.
+      const storedRow = storedById.get(rowId) ?? (orderIndex === 0 ? blankRow : undefined);
+      const { id = newId(), reached = false, reachedOn = null } = storedRow ?? {};
       return {
         id,
         classId,
@@ -65,9 +68,7 @@ export type Clash = { kind: 'overlap' | 'earlier'; weekNo: number } | { kind: 'f
 
 /** Why a week cannot stand among the others: numbers rise with dates, and no day is in two weeks. */
 export function findClash(week: Slot, others: readonly Slot[]): Clash | undefined {
-  const overlapped = others.find(
-    (other) => other.startDate <= week.endDate && week.startDate <= other.endDate,
-  );
+  const overlapped = others.find((other) => overlaps(other, week));
   if (overlapped) return { kind: 'overlap', weekNo: overlapped.weekNo };
   const above = others.findLast((other) => other.startDate < week.startDate);
   if (above && above.weekNo >= week.weekNo) return { kind: 'earlier', weekNo: above.weekNo };

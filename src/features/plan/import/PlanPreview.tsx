@@ -55,6 +55,10 @@ export function PlanPreview({ plan: { schoolClass, rows }, fileName, found }: Pr
   const showRedRow = (): void =>
     void list.current?.scrollToIndex({ index: preview.findIndex((week) => week.problem) });
 
+  async function confirmImport(): Promise<void> {
+    if (await importPlan({ drafts, selected: draft, calendar })) leave();
+  }
+
   const header = (
     <>
       {drafts.length > 1 && (
@@ -114,7 +118,7 @@ export function PlanPreview({ plan: { schoolClass, rows }, fileName, found }: Pr
             label={plural(count, { one: 'Import # week', other: 'Import # weeks' })}
             icon="check"
             disabled={count === 0}
-            onPress={() => importPlan(weeks, leave)}
+            onPress={confirmImport}
             grow
           />
         )

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { LIMITS } from '@/config/limits';
 import { firstYearOf } from '@/features/schoolYear/calendar';
-import { type DayRange, daysBetween, weekdayOf } from '@/lib/dates';
+import { type DayRange, daysBetween, mondayOf, weekdayOf } from '@/lib/dates';
 import type { DraftWeek } from './draft';
 
 export type Problem =
@@ -33,9 +33,18 @@ export function isOneWeek({ start, end }: DayRange): boolean {
   return start <= end && daysBetween(start, end) < 7;
 }
 
-function dateProblem({ range, written }: DraftWeek, year: string): Problem | undefined {
+/** Whether `range` has school days in two calendar weeks, as a range with a wrong month usually does. */
+function spansWeekend(range: DayRange | undefined): boolean {
+  return !!range && weekdayOf(range.start) <= 5 && mondayOf(range.start) !== mondayOf(range.end);
+}
+
+function findDateProblem(
+  { range, written }: DraftWeek,
+  year: string,
+  allowsWeekendSpan: boolean,
+): Problem | undefined {
   if (!range) return written ? 'impossible' : 'noDate';
-  if (!isOneWeek(range)) return 'notAWeek';
+  if (!isOneWeek(range) || (spansWeekend(range) && !allowsWeekendSpan)) return 'notAWeek';
   const first = firstYearOf(year);
   return range.end < `${first}-09-01` || range.start > `${first + 1}-06-30` ? 'outsideYear' : undefined;
 }
@@ -77,8 +86,9 @@ function longestRun(links: Link[]): Link[] {
 export function findProblems(weeks: readonly DraftWeek[], year: string): Map<string, Problem> {
   const problems = new Map<string, Problem>();
   const links: Link[] = [];
+  const allowsWeekendSpan = weeks.filter(({ range }) => spansWeekend(range)).length * 2 > weeks.length;
   weeks.forEach((week, row) => {
-    const problem = dateProblem(week, year);
+    const problem = findDateProblem(week, year, allowsWeekendSpan);
     if (problem) problems.set(week.id, problem);
     else if (week.range) links.push({ ...week.range, id: week.id, row });
     if (!problem && isTooLong(week)) problems.set(week.id, 'tooLong');

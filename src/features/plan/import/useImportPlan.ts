@@ -1,38 +1,65 @@
 import { plural, t } from '@lingui/core/macro';
+import { pickMany } from '@/components/dialogs/pickers';
+import { classTitle } from '@/features/classes/classTitle';
 import { listClasses, type SchoolClass } from '@/features/classes/repository';
+import type { Calendar } from '@/features/schoolYear/calendar';
 import { useServices } from '@/hooks/useServices';
 import { toast } from '@/lib/toast';
 import { carryOver } from '../carryOver';
+import type { PlanRow } from '../plan';
 import { useChangePlan } from '../useChangePlan';
-import { useCopyPlan } from '../useCopyPlan';
-import { rowsOfWeek, type WeekFields } from '../weekEdits';
+import { useSavePlanCopies } from '../useCopyPlan';
+import { rowsOfWeek } from '../weekEdits';
+import { type CopyTarget, type ImportSelection, listCopyTargets } from './copyTargets';
+import { finalWeeks, type PlanDraft, previewWeeks } from './draft';
 
-/** Stores the weeks as the class's plan, then offers them to classes of the same grade and subject. */
-export function useImportPlan(own: SchoolClass): (weeks: WeekFields[], onSaved: () => void) => Promise<void> {
+function buildRows(classId: string, draft: PlanDraft, calendar: Calendar): PlanRow[] {
+  return finalWeeks(previewWeeks(draft, calendar)).flatMap((week) => rowsOfWeek(classId, week));
+}
+
+async function pickTargets(targets: CopyTarget[], selected: PlanDraft): Promise<CopyTarget[]> {
+  const suggested = targets.filter((target) => target.isSuggested);
+  if (suggested.length === 0) return [];
+
+  const usesOtherSheets = targets.some(({ draft }) => draft !== selected);
+  const classIds = await pickMany({
+    title: t`Copy to other classes`,
+    message: usesOtherSheets
+      ? t`Each class gets the sheet named under it and keeps its own reached marks.`
+      : t`Each class gets this plan and keeps its own reached marks.`,
+    icon: 'copy',
+    action: t`Copy`,
+    options: targets.map(({ schoolClass, draft }) => ({
+      value: schoolClass.id,
+      label: classTitle(schoolClass),
+      hint: usesOtherSheets ? draft.name : undefined,
+    })),
+    ticked: suggested.map(({ schoolClass }) => schoolClass.id),
+  });
+  return targets.filter(({ schoolClass }) => classIds?.includes(schoolClass.id));
+}
+
+/** Saves the selected plan for `source`, then offers the file to the other classes. Resolves to whether it saved. */
+export function useImportPlan(source: SchoolClass): (selection: ImportSelection) => Promise<boolean> {
   const { database } = useServices();
-  const changePlan = useChangePlan(own.id);
-  const copyPlan = useCopyPlan(own.id);
+  const changePlan = useChangePlan(source.id);
+  const saveCopies = useSavePlanCopies();
 
-  return async (weeks, onSaved) => {
-    const rows = weeks.flatMap((week) => rowsOfWeek(own.id, week));
-    if (
-      !(await changePlan((before) => carryOver(before, rows), {
-        title: t`Replace the plan?`,
-        action: t`Replace`,
-      }))
-    )
-      return;
-    const count = weeks.length;
+  return async (selection) => {
+    const { selected, calendar } = selection;
+    const rows = buildRows(source.id, selected, calendar);
+    const question = { title: t`Replace the plan?`, action: t`Replace` };
+    if (!(await changePlan((storedRows) => carryOver(storedRows, rows), question))) return false;
+    const count = new Set(rows.map((row) => row.weekNo)).size;
     toast(plural(count, { one: '# week imported', other: '# weeks imported' }));
 
-    const all = await database.read((db) => listClasses(db, own.schoolYear));
-    if (
-      all.some(
-        ({ id, gradeLevel, subject }) =>
-          id !== own.id && gradeLevel === own.gradeLevel && subject === own.subject,
-      )
-    )
-      await copyPlan();
-    onSaved();
+    const classes = await database.read((db) => listClasses(db, source.schoolYear));
+    const targets = await pickTargets(listCopyTargets(source, classes, selection), selected);
+    const copies = targets.map(({ schoolClass: { id }, draft }) => ({
+      classId: id,
+      rows: buildRows(id, draft, calendar),
+    }));
+    if (copies.length > 0) await saveCopies(copies);
+    return true;
   };
 }

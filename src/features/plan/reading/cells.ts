@@ -1,6 +1,7 @@
 import { groupBy } from '@/lib/collections';
 import type { Merge, Sheet } from '@/lib/tables/sheet';
 import { tidyText } from '@/lib/text';
+import { isBreak } from './phrases';
 
 /** A cell as it looks on the page: a merged range is one cell in each of its rows. */
 export interface Cell {
@@ -29,6 +30,20 @@ export function cellsOf({ rows, merges }: Sheet): Cell[][] {
     }
     return cells;
   });
+}
+
+const DITTO_MARK = /^(["“”〃]|''|\/\/)$/;
+
+/** Replaces each ditto mark with the last text above it in the same column, skipping breaks. */
+export function resolveDittoMarks(rows: Cell[][]): Cell[][] {
+  const lastTextByColumn: string[] = [];
+  return rows.map((row) =>
+    row.map((cell) => {
+      if (DITTO_MARK.test(cell.text)) return { ...cell, text: lastTextByColumn[cell.left] ?? '' };
+      if (cell.text && !isBreak(cell.text)) lastTextByColumn[cell.left] = cell.text;
+      return cell;
+    }),
+  );
 }
 
 /** The cells that a row itself fills. */

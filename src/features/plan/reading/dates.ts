@@ -1,6 +1,6 @@
 import { firstYearOf, yearOfDay, yearStartingIn } from '@/features/schoolYear/calendar';
 import { groupBy } from '@/lib/collections';
-import { addDays, type Day, type DayRange, isDay, mondayOf, weekdayOf } from '@/lib/dates';
+import { addDays, type Day, type DayRange, daysBetween, isDay, mondayOf, weekdayOf } from '@/lib/dates';
 import { wordsOf } from './phrases';
 import type { Entry } from './tables';
 import type { WrittenDate } from './when';
@@ -11,7 +11,7 @@ const AUGUST = 8;
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 const monthAfter = (month: number, count: number): number => ((month + count + 11) % 12) + 1;
 
-function dayOf({ day, year }: WrittenDate, month: number, schoolYear: string): Day {
+export function dayOf({ day, year }: WrittenDate, month: number, schoolYear: string): Day {
   return `${year ?? firstYearOf(schoolYear) + (month < AUGUST ? 1 : 0)}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
@@ -74,7 +74,11 @@ export function findYear(entries: Entry[], titles: string[], classYear: string):
   if (commonest[0] && commonest.length * 2 >= dated.length) return commonest[0];
 
   const likeliest = yearInTitles(titles) ?? classYear;
-  const ranges = dated.filter(({ dates }) => dates.length > 1);
+  // Shorter ranges, such as a weekend course's, need not start on a Monday.
+  const ranges = dated.filter((entry) => {
+    const range = entry.dates.length > 1 && rangeOf(entry, classYear);
+    return range && daysBetween(range.start, range.end) >= 4;
+  });
   const nearby = (ranges.length < 3 ? [0] : [0, -1, 1, -2, -3, -4, -5]).map((offset) =>
     yearStartingIn(firstYearOf(classYear) + offset),
   );

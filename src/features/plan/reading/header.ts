@@ -1,7 +1,7 @@
 import { type Cell, ownCells } from './cells';
 import { isSkillHeading, wordsOf } from './phrases';
 
-export type Role = 'month' | 'week' | 'date' | 'unit' | 'topic' | 'code' | 'outcome' | 'other';
+export type Role = 'month' | 'week' | 'date' | 'end date' | 'unit' | 'topic' | 'code' | 'outcome' | 'other';
 
 /** A head that plays its role only where no column is named for it outright. */
 type Head = Role | `maybe ${'date' | 'unit' | 'topic' | 'outcome'}`;
@@ -12,10 +12,10 @@ const LEAD = '^((ders|dersin|unite|haftalik|alt|ana|islenecek|learning|lesson|we
 // The first match counts.
 const HEADS: [RegExp, Head][] = [
   [
-    /\bsayisi\b|belirli gun|^(?!.*\b(ve|and)\b)(kazanim|ogrenme cikti)\w* aciklama|^(ders )?saati?$|^hours?$|^surec/,
+    /\bsayisi\b|belirli gun|^ataturk|^ara disiplin|^(?!.*\b(ve|and)\b)(kazanim|ogrenme cikti)\w* aciklama|^(ders )?saati?$|^hours?$|^surec/,
     'other',
   ],
-  [new RegExp(`${LEAD}(${OUTCOME}\\w* (kod\\w*|no|numarasi|codes?)|kodu?|codes?)$`), 'code'],
+  [new RegExp(`${LEAD}(${OUTCOME}\\w* ?(kod\\w*|no|numarasi|codes?)|kodu?|codes?)$`), 'code'],
   [
     new RegExp(
       `${LEAD}${OUTCOME}|\\b(ve|and|konu\\w*|skills|dinleme|izleme|okuma|konusma|yazma) (learning )?${OUTCOME}`,
@@ -23,24 +23,31 @@ const HEADS: [RegExp, Head][] = [
     'outcome',
   ],
   [
-    /^((ay|month|ders|tarih|date) (ve )?)?(hafta|haftalar|haftasi|weeks?)( (no|number|numarasi|sirasi|(ve )?tarih.*|dates?|saat|gun))?$/,
+    /^((ay|month|ders|tarih|date) (ve )?)?(hafta|haftalar|haftasi|haftanin|hft|weeks?)( ?(no|number|numarasi|sirasi|araligi|(ve )?tarih.*|(and )?dates?|saat|gun))?$/,
     'week',
   ],
   [
-    /^(tarih(i|ler|leri)?( araligi)?|dates?( range)?|(baslangic|baslama|bitis|start|end|ders|uygulama)( ?(tarihi?|date))|baslangic|bitis|start|end|from|to)$/,
+    /^(tarih(i|ler|leri)?( araligi)?|dates?( range)?|(baslangic|baslama|start|ders|uygulama)( ?(tarihi?|date))|baslangic|start|from|gun(ler)?|days?)$/,
     'date',
   ],
+  [/^(bitis|end|to)( ?(tarihi?|date))?$/, 'end date'],
   [/^(ay|aylar|months?)$/, 'month'],
   [/^(unite|tema|unit|theme) (no|number|numarasi)$|^(beceri alani|alan)$/, 'maybe unit'],
   [/^alt ogrenme alan|^(metin|metinler|metin adi)$|\bfunctions?\b/, 'maybe topic'],
+  [/^(unite|tema|modul|unit|theme).* (konu(lar|su|lari)?|topics?)( adi)?$/, 'topic'],
   [/^(unite(ler|nin|si)?|tema(lar|nin|si)?|ogrenme (alan|birim)\w*|modul(ler)?|units?|themes?)\b/, 'unit'],
   [new RegExp(`${LEAD}(konu(lar|su|lari|nun)?|icerik|icerigi|topics?|contents?)\\b`), 'topic'],
   [/^(sure|zaman|time)( tarih)?$/, 'maybe date'],
   [/^subjects?$/, 'maybe topic'],
   [/^(amac|amaclar|(language )?skills)$/, 'maybe outcome'],
+  // Any qualifier before the noun: "İlgili Kazanım", "Yeterlik Alanı".
+  [/^(\w+ ){1,3}(kazanim(lari?)?|ciktilari|ciktisi|outcomes?|objectives?)$/, 'maybe outcome'],
+  [/^(\w+ ){1,2}(konu(su|lari?)?|topics?)$|^etkinlik adi$/, 'maybe topic'],
+  [/^\w+ alani$/, 'maybe unit'],
 ];
 
-function headOf(text: string): Head | undefined {
+function headOf(cellText: string): Head | undefined {
+  const text = cellText.replace(/^\d\d?\. ?(sınıf|sinif)\s/i, '');
   const words = /\d/.test(text) ? '' : wordsOf(text);
   if (!words || words.length > 80) return undefined;
   if (isSkillHeading(text)) return 'outcome';
@@ -48,7 +55,7 @@ function headOf(text: string): Head | undefined {
   return HEADS.find(([pattern]) => pattern.test(plain))?.[1];
 }
 
-export const isTime = (role: Role): boolean => role === 'week' || role === 'date';
+export const isTime = (role: Role): boolean => ['week', 'date', 'end date'].includes(role);
 export const isContent = (role: Role): boolean => ['unit', 'topic', 'code', 'outcome'].includes(role);
 
 export interface Header {

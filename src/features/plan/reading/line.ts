@@ -3,7 +3,7 @@ import { type Cell, ownCells } from './cells';
 import { type Header, isContent, isTime, type Role } from './header';
 import { hasCode } from './outcomes';
 import { isBreak, isWeekLabel, wordsOf } from './phrases';
-import { monthOf, readWhen, type When } from './when';
+import { monthOf, readWhen, type When, type WrittenDate } from './when';
 
 /** One row of the table, sorted by what its cells are. */
 export interface Line extends When {
@@ -11,7 +11,7 @@ export interface Line extends When {
   written: string;
   /** Whether those are its own, or merged with the row above. */
   timing: 'own' | 'inherited' | 'none';
-  /** From the month column. */
+  /** From the month column, or from the start of the week cell: "Eylül 3. Hafta". */
   month: number | undefined;
   units: string[];
   topics: string[];
@@ -52,6 +52,16 @@ function place(row: Cell[], header: Header, isDocument: boolean): Placed[] {
 const isPlainBreak = ({ text }: Cell): boolean =>
   isBreak(text) && !/^\s*\S*\d\.\d\S* /.test(text.replace(/\d\d?\.\d\d\.\d+/g, ''));
 
+/** The dates in a row's week and date cells. Beside a cell that names a month, a bare number is no date. */
+function collectDates(whens: When[]): WrittenDate[] {
+  const withMonth = whens.filter(({ dates }) => dates.some(({ month }) => month !== undefined));
+  return (withMonth.length > 0 ? withMonth : whens).flatMap(({ dates }) => dates);
+}
+
+function parseLeadingMonth(text: string): number | undefined {
+  return /^\d\d?\D/.test(text) ? undefined : monthOf(fold(text.slice(0, 60)).replace(/[^a-z]/g, ''));
+}
+
 export function readLine(row: Cell[], header: Header, isDocument: boolean): Line {
   const cells = place(row, header, isDocument);
   const lastColumn = header.roles.findLastIndex((role) => role !== 'other');
@@ -69,7 +79,9 @@ export function readLine(row: Cell[], header: Header, isDocument: boolean): Line
       role === 'band' ||
       (!hasContent && role === 'other' && /\w{3} \w{3}/.test(wordsOf(text)) && !/^\d+ /.test(text)),
   );
-  const times = cells.filter(({ role }) => role !== 'band' && isTime(role));
+  const times = cells
+    .filter(({ role }) => role !== 'band' && isTime(role))
+    .sort((a, b) => Number(a.role === 'end date') - Number(b.role === 'end date'));
   if (times.length === 0 && band && /^\d+\. ?hafta/i.test(band.text)) times.push(band);
   const whens = times.map(({ text, role }) => readWhen(text, role === 'week' ? 'week' : 'date'));
   const lineIsBreak = !hasContent && own.some(isPlainBreak);
@@ -77,10 +89,10 @@ export function readLine(row: Cell[], header: Header, isDocument: boolean): Line
 
   return {
     numbers: whens.find(({ numbers }) => numbers.length > 0)?.numbers ?? [],
-    dates: whens.flatMap(({ dates }) => dates),
+    dates: collectDates(whens),
     written: tidyLine(times.map(({ text }) => text.slice(0, 300)).join(' · ')),
     timing: ownCells(times).length > 0 ? 'own' : times.length > 0 ? 'inherited' : 'none',
-    month: monthOf(fold(texts('month')[0]?.slice(0, 60) ?? '').replace(/[^a-z]/g, '')),
+    month: parseLeadingMonth(texts('month')[0] ?? times[0]?.text ?? ''),
     units: content('unit'),
     topics: content('topic'),
     code: content('code').join('\n'),

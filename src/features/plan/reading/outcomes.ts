@@ -14,9 +14,14 @@ const NUMBERED = `(?<!\\d|\\d[.,])${NUMBER}(?:\\.${NUMBER}){2,5}|^${NUMBER}\\.${
 const CODE = new RegExp(`(?:${LETTERED}|${NUMBERED})(?!\\d|\\.\\d{3})`, 'gm');
 const SKILL_CODE = /^((SDB|KB|OB)\d[\d.]*|[DE]\d+\.\d+)$/;
 const LOOSE_PREFIX = new RegExp(
-  `^([${LETTER}]{1,5}(?:\\.[${LETTER}]{1,2})?\\.|[${CAPITAL}]{1,4}(?= \\d+\\.\\d+\\.\\d)) ?(?=\\d\\d?\\.\\d)`,
+  `^([${LETTER}]{1,5}(?:\\.[${LETTER}]{1,2})?\\.|[${CAPITAL}]{1,4}(?= \\d+\\.\\d+\\.\\d)) ?(?=\\d\\d?\\.(?:[A-Z]\\.)?\\d)`,
   'gm',
 );
+// "A.1. 2." and "F. 5. 1. 1.". A space after a complete code starts the text: "SB.7.2. 1. Dünya Savaşı".
+const SPACED_CODE = new RegExp(`^[${CAPITAL}]{1,5}\\. ?\\d\\d?\\.(?: \\d\\d?\\.)+`, 'gm');
+const SENTENCE_END = /([a-zçğıöşü]{3}\.|bilme)$/;
+const STARTS_LOWERCASE = /^[a-zçğıöşü(]/;
+const LETTERED_STEP = /\n[a-zçğ][).]|(?<=\.|bilme) a\) /;
 const BULLET = /^([•●▪·*–-]|\d\d?[.)-](?= [A-ZÇĞİÖŞÜ])) ?/;
 
 function codesIn(text: string): RegExpExecArray[] {
@@ -45,6 +50,7 @@ function cleaned(cell: string): string {
         : withCodeFirst(line),
     )
     .join('\n')
+    .replace(SPACED_CODE, (code) => code.replace(/ /g, ''))
     .replace(LOOSE_PREFIX, (_, prefix: string) =>
       prefix.replace(/i/g, 'İ').toUpperCase().replace(/\.?$/, '.'),
     );
@@ -59,7 +65,7 @@ function uncoded(text: string): Outcome[] {
       /([,:;]| ve| ile| and)$/.test(previous) ||
       (previous.split(' ').length < 3 && !/(\.|bilme)$/.test(previous));
     const wraps =
-      previous && !BULLET.test(line) && (isOpen || (/^[a-zçğıöşü(]/.test(line) && !previous.endsWith('.')));
+      previous && !BULLET.test(line) && (isOpen || (STARTS_LOWERCASE.test(line) && !previous.endsWith('.')));
     if (wraps) parts.at(-1)?.push(line);
     else parts.push([line.replace(BULLET, '')]);
     previous = line;
@@ -69,10 +75,21 @@ function uncoded(text: string): Outcome[] {
     .filter(({ outcomeText }) => /[^\s"“”/.,;*(–—-]/.test(outcomeText));
 }
 
-/** What follows a code, without the lettered steps under it. */
-function ownText(text: string): string {
-  const [first = ''] = text.replace(/^[\s.:,;)–-]+/, '').split(/\n[a-zçğ][).] ?/);
-  return tidyLine(first).replace(/ ?[/•;,|–-]$/, '');
+/** The statement that follows a code, without the lettered steps, notes and subheadings under it. */
+function extractStatement(textAfterCode: string): string {
+  const [beforeSteps = ''] = textAfterCode.replace(/^[\s.:,;)–-]+/, '').split(LETTERED_STEP);
+  const lines = beforeSteps.split('\n');
+  const lastIndex = lines.findIndex(
+    (line, index) => SENTENCE_END.test(line) && !STARTS_LOWERCASE.test(lines[index + 1] ?? ''),
+  );
+  const statement = lastIndex < 0 ? lines : lines.slice(0, lastIndex + 1);
+  return tidyLine(statement.join(' ')).replace(/ ?[/•;,|–-]$/, '');
+}
+
+/** Whether `text` is a few capitalised words, such as "Akıcı Okuma". */
+function isSubheading(text: string): boolean {
+  const words = text.split(' ').filter((word) => !/^(ve|and)$/.test(word));
+  return words.length <= 5 && !SENTENCE_END.test(text) && !words.some((word) => STARTS_LOWERCASE.test(word));
 }
 
 function splitCell(cell: string): Outcome[] {
@@ -83,9 +100,11 @@ function splitCell(cell: string): Outcome[] {
   );
   const coded = codes.map(({ 0: outcomeCode, index }, position) => ({
     outcomeCode,
-    outcomeText: ownText(text.slice(index + outcomeCode.length, codes[position + 1]?.index)),
+    outcomeText: extractStatement(text.slice(index + outcomeCode.length, codes[position + 1]?.index)),
   }));
-  return [...uncoded(text.slice(0, codes[0]?.index)), ...coded];
+  if (!codes[0]) return uncoded(text);
+  const leading = uncoded(text.slice(0, codes[0].index));
+  return [...leading.filter(({ outcomeText }) => !isSubheading(outcomeText)), ...coded];
 }
 
 /** A column of codes beside a column of texts. Codes there are free text. */

@@ -4,15 +4,21 @@ import { monthOf } from './when';
 
 const LONGEST_PHRASE = 300;
 
+/** Converts letter-spaced or vertical text, such as "h a f t a", to plain words. */
+function removeLetterSpacing(folded: string): string {
+  return /[a-z]{2}/.test(folded) ? folded : folded.replace(/([a-z])\s(?=[a-z])/g, '$1');
+}
+
 /** The folded words of a short text, without figures and signs. Empty for a long one. */
 export function wordsOf(text: string): string {
   const short = text.length > LONGEST_PHRASE ? text.slice(0, 10 * LONGEST_PHRASE).replace(/\s+/g, ' ') : text;
-  return short.length > LONGEST_PHRASE ? '' : (fold(short).match(/[a-z]+/g) ?? []).join(' ');
+  if (short.length > LONGEST_PHRASE) return '';
+  return (removeLetterSpacing(fold(short)).match(/[a-z]+/g) ?? []).join(' ');
 }
 
 const BREAK = /tatil|somest|^yari ?yil$|(kurban|ramazan) bayram|\b(break|holiday)\b|(term|semester) holidays/;
 const BREAK_WORD = new RegExp(
-  '^((ara)?tatil.*|somest.*|bayram.*|donem.*|ara|yari|yariyil|yili?|egitim|ogretim|kurban|ramazan|resmi|yaz|arife.*|' +
+  '^((ara|yariyil)?tatil.*|somest.*|bayram.*|donem.*|ara|yari|yariyil|yili?|egitim|ogretim|kurban|ramazan|resmi|yaz|arife.*|' +
     'birinci|ikinci|i+|ve|hafta.*|tarihleri|arasi|break|holidays?|mid|midterm|half|term|semester|first|second|st|nd|rd|th|' +
     'winter|spring|autumn|week|the|of|eid|al|adha|fitr|ramadan|feast|sacrifice)$',
 );
@@ -26,7 +32,7 @@ export function isBreak(text: string): boolean {
 
 /** Says what kind of week it is. */
 export function isWeekLabel(text: string): boolean {
-  return /^((donem )?(ortak )?(sinav|yazili) haftasi|okul temelli planlama|sosyal etkinlik(ler)?( haftasi)?|exam week)$/.test(
+  return /^((donem )?(ortak )?(sinav|yazili) haftasi|donem (ortak )?(sinavi?|yazili( sinavi?)?)|okul temelli planlama|sosyal etkinlik(ler)?( haftasi)?|exam week)$/.test(
     wordsOf(text),
   );
 }
@@ -40,6 +46,10 @@ export function isSkillHeading(text: string): boolean {
 
 export function isUnitHeading(text: string): boolean {
   return /^(unite|tema|ogrenme (alani|birimi)|unit|theme)\b/.test(wordsOf(text));
+}
+
+export function isPlanTitle(text: string): boolean {
+  return /\b(plani?|sinif|grade)$/.test(wordsOf(text));
 }
 
 /** The line under a name in a signature block. */

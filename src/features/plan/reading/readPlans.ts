@@ -16,6 +16,8 @@ import { toDraftWeeks } from './weeks';
 const MOST_WEEKS = 3 * LIMITS.planWeeks;
 const MOST_ENTRIES = LIMITS.planWeeks * LIMITS.outcomesPerWeek;
 
+const SECOND_TERM = /\b(2|ii|ikinci)\.? ?(donem|yariyil)|\bterm 2|\b(second|2nd) term/;
+
 function tooManyWeeks(): UserError {
   const limit = LIMITS.planWeeks;
   return new UserError(t`A plan can have at most ${limit} weeks. Put each plan on a sheet of its own.`);
@@ -32,8 +34,9 @@ function joinTables(tables: Table[]): Table[] {
   for (const { titles, entries } of tables) {
     const plan = plans.at(-1);
     const [opening, next] = [plan?.entries[0], entries[0]];
-    if (!plan || (opening && next && orderOf(next) <= orderOf(opening)))
-      plans.push({ titles, entries: [...entries] });
+    const startsOver = opening && next && orderOf(next) <= orderOf(opening);
+    const isSecondTerm = next?.dates.length === 0 && SECOND_TERM.test(fold(titles.at(-1) ?? ''));
+    if (!plan || (startsOver && !isSecondTerm)) plans.push({ titles, entries: [...entries] });
     else entries.forEach((entry) => plan.entries.push(entry));
   }
   return plans;
@@ -60,6 +63,15 @@ function withoutStrayRows(weeks: DraftWeek[], calendar: Calendar): DraftWeek[] {
   );
 }
 
+/** The grade in "7. Sınıf", "Grade 7" or a sheet name such as "Kimya 9". */
+function parseGrade(sheetName: string, titles: string[]): number | undefined {
+  const match =
+    /(?<!\d)(\d\d?) ?(?:\.|th)? ?(?:sinif|grade)|grade (\d\d?)/.exec(
+      fold([sheetName, ...titles].join('\n')),
+    ) ?? /^(?!sayfa|sheet|tabl[oe]|plan|calisma)\D*(\d\d?)$/.exec(fold(sheetName));
+  return match ? Number(match[1] ?? match[2]) : undefined;
+}
+
 function toDraft(table: Table, name: string, classCalendar: Calendar): PlanDraft {
   if (table.entries.length > MOST_ENTRIES) throw tooManyWeeks();
   const entries = inDayMonthOrder(table.entries);
@@ -68,12 +80,9 @@ function toDraft(table: Table, name: string, classCalendar: Calendar): PlanDraft
   const weeks = toDraftWeeks(entries, calendar);
   if (weeks.length > MOST_WEEKS) throw tooManyWeeks();
 
-  const grade = /(?<!\d)(\d\d?) ?(?:\.|th)? ?(?:sinif|grade)|grade (\d\d?)|^\D*(\d\d?)$/.exec(
-    fold([name, ...table.titles].join(' ')),
-  );
   return {
     name,
-    grade: grade ? Number(grade[1] ?? grade[2] ?? grade[3]) : undefined,
+    grade: parseGrade(name, table.titles),
     calendar,
     weeks: withoutStrayRows(weeks, calendar),
   };

@@ -1,10 +1,10 @@
 import type { Sheet } from '@/lib/tables/sheet';
 import { tidyLine } from '@/lib/text';
-import { type Cell, cellsOf, ownCells } from './cells';
+import { type Cell, cellsOf, ownCells, resolveDittoMarks } from './cells';
 import { type Header, headerAt } from './header';
 import { type Line, readLine } from './line';
 import { hasCode } from './outcomes';
-import { isClosing, isJobTitle, isUnitHeading, isWeekLabel, wordsOf } from './phrases';
+import { isClosing, isJobTitle, isPlanTitle, isUnitHeading, isWeekLabel, wordsOf } from './phrases';
 import type { When } from './when';
 
 /** The rows under one week or date cell. */
@@ -30,7 +30,7 @@ const textsOf = (row: Cell[] = []): string[] => ownCells(row).map(({ text }) => 
 function opensWeek(line: Line, texts: string[]): boolean {
   if (line.timing !== 'own' || line.numbers.length + line.dates.length === 0) return false;
   if (hasCodedOutcome(line)) return true;
-  if (isClosing(line.written) || isUnitHeading(line.written)) return false;
+  if (isClosing(line.written) || isUnitHeading(line.written) || isPlanTitle(line.written)) return false;
   if (line.numbers.length === 0 && line.dates.length === 1 && texts.some((text) => /uygundur/i.test(text)))
     return false;
   return line.hasContent || wordsOf(line.written).split(' ').length <= MOST_WORDS_IN_A_DATE;
@@ -43,7 +43,7 @@ interface Body {
 }
 
 function readBody(rows: Cell[][], header: Header, isDocument: boolean, titles: string[]): Body {
-  const lines = rows.map((row) => readLine(row, header, isDocument));
+  const lines = resolveDittoMarks(rows).map((row) => readLine(row, header, isDocument));
   const opening = lines.map((line, index) => opensWeek(line, textsOf(rows[index])));
   const lastWeek = opening.lastIndexOf(true);
   const entries: Entry[] = [];

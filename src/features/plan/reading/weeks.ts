@@ -1,12 +1,12 @@
 import type { Calendar } from '@/features/schoolYear/calendar';
 import { expectedWeeks } from '@/features/schoolYear/estimate';
-import { type DayRange, daysBetween, weekdayOf } from '@/lib/dates';
+import { type DayRange, daysBetween, mondayOf, weekdayOf } from '@/lib/dates';
 import { tidyLine } from '@/lib/text';
 import type { DraftWeek } from '../import/draft';
 import type { WeekContent } from '../plan';
 import { joinDistinct } from '../schedule';
 import { rangeOf } from './dates';
-import { isBreakEntry, rangesByNumber } from './numbers';
+import { getRangesByNumber, isBreakEntry } from './numbers';
 import { distinctOutcomes, readOutcomes } from './outcomes';
 import type { Entry } from './tables';
 
@@ -22,7 +22,19 @@ const sameDates = (a: DatedEntry, b: DatedEntry): boolean =>
     ? a.range.start === b.range.start && a.range.end === b.range.end
     : a.written === b.written;
 
-/** Joins the rows of one week: those that leave its cell blank, and those that repeat it. */
+/** The union of two parts of one calendar week, such as "28-30 Eylül" and "1-2 Ekim". Otherwise undefined. */
+function mergeWeekParts({ range: first }: DatedEntry, { range: second }: DatedEntry): DayRange | undefined {
+  if (!first || !second) return undefined;
+  const isPartial = ({ start, end }: DayRange): boolean => start <= end && daysBetween(start, end) < 4;
+  const mondays = new Set([first.start, first.end, second.start, second.end].map(mondayOf));
+  const isInOrder = first.start <= second.start && first.end <= second.end;
+  const isRepeat = first.start === second.start && first.end === second.end;
+  return mondays.size === 1 && isInOrder && !isRepeat && [first, second].some(isPartial)
+    ? { start: first.start, end: second.end }
+    : undefined;
+}
+
+/** Joins the rows of one week: those that leave its cell blank, repeat it, or hold a part of its dates. */
 function joinRows(entries: DatedEntry[], weeks: DayRange[]): DatedEntry[] {
   const blanks = entries.filter(isUntimed).length;
   const repeats = entries.filter(
@@ -49,8 +61,11 @@ function joinRows(entries: DatedEntry[], weeks: DayRange[]): DatedEntry[] {
   const joined: DatedEntry[] = [];
   entries.forEach((entry, index) => {
     const above = joined.at(-1);
-    if (above && belongs(entry, above, entries[index + 1])) above.lines = above.lines.concat(entry.lines);
-    else joined.push({ ...entry });
+    const mergedRange = above && mergeWeekParts(above, entry);
+    if (above && (mergedRange || belongs(entry, above, entries[index + 1]))) {
+      above.lines = above.lines.concat(entry.lines);
+      above.range = mergedRange ?? above.range;
+    } else joined.push({ ...entry });
   });
   return joined;
 }
@@ -91,7 +106,7 @@ function withUnitsFilled(weeks: DraftWeek[]): DraftWeek[] {
 /** A plan's teaching weeks in the file's order, dated in its own year. */
 export function toDraftWeeks(entries: Entry[], calendar: Calendar): DraftWeek[] {
   const weeks = expectedWeeks(calendar);
-  const byNumber = rangesByNumber(entries, weeks);
+  const byNumber = getRangesByNumber(entries, calendar);
   // A break's band may stand in the row of the week after it, above that week's outcomes.
   const isTaught = ({ range, dates }: DatedEntry, below: Entry | undefined): boolean =>
     !!below && isUntimed(below) && dates.length > 0 && weeks.some((week) => range && overlaps(week, range));

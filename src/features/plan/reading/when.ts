@@ -74,7 +74,9 @@ function datesInWords(tokens: string[]): WrittenDate[] {
     const isShortYear = !monthLeads && index === tokens.length - 1 && last?.month && /^[2-9]\d$/.test(token);
     if (monthOf(token)) {
       month = monthOf(token);
-      if (!monthLeads) dates.forEach((date) => (date.month ??= month));
+      // In "28-2 Ekim", the first day belongs to another month.
+      const datesInMonth = monthLeads ? [] : dates.filter(({ day }) => last && day <= last.day);
+      for (const date of datesInMonth) date.month ??= month;
     } else if (token.length === 4 || isShortYear) {
       if (last) last.year = fullYear(token);
     } else dates.push({ day: Number(token), month: monthLeads ? month : undefined });
@@ -87,11 +89,17 @@ function datesIn(text: string): WrittenDate[] {
   return tokens.some(monthOf) ? datesInWords(tokens) : datesInFigures(text.trim());
 }
 
+// Captures a date range that a note follows: "26-30 Ekim (29 Ekim Cumhuriyet Bayramı)".
+const RANGE_WITH_NOTE =
+  /^(.*?- ?\d\d?(?: ?(?!hafta|week)[a-z]{3,}(?: \d{4})?|\.\d\d?(?:\.\d{2,4})?))[ (].*(?:bayram|gunu|haftasi|tatil).*/;
+
 function withoutAsides(cell: string): string {
   return fold(cell)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .replace(/(\d\. ?)?(donem )?(ara|yari ?yil) ?tatil.*/, '')
+    .replace(RANGE_WITH_NOTE, '$1')
+    .replace(/\b\d\. ?(ortak )?(yazili|sinav)/g, '')
     .replace(/(?<=\d)[t ]\d\d?:\d\d(:[\d.]+)?(z|\+[\d:]+| [ap]m)?$/, '')
     .replace(/\b\d\d? ?(ders )?(saat|hour)[a-z]*|\b\d\. ?donem/g, '')
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1')

@@ -47,6 +47,14 @@ export const FOUR_LEVELS = rising(
   ['Çok iyi', 'Very good'],
 );
 
+// A rubric's second descriptor falls short of the expectation, so its label is not "Adequate".
+export const RUBRIC_LEVELS = rising(
+  ['Geliştirilmeli', 'Needs work'],
+  ['Orta', 'Fair'],
+  ['İyi', 'Good'],
+  ['Çok iyi', 'Very good'],
+);
+
 export const HOW_OFTEN = rising(
   ['Nadiren', 'Rarely'],
   ['Bazen', 'Sometimes'],

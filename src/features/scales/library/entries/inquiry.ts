@@ -1,4 +1,4 @@
-import { criterion, FOUR_LEVELS, type ScaleEntry } from '../entry';
+import { criterion, RUBRIC_LEVELS, type ScaleEntry } from '../entry';
 
 export const EXPERIMENT: ScaleEntry = {
   key: 'experiment',
@@ -9,7 +9,7 @@ export const EXPERIMENT: ScaleEntry = {
     'Hipotezden sonuca, bir deneyin beş adımı.',
     'Five steps of an experiment, from hypothesis to conclusion.',
   ],
-  levels: FOUR_LEVELS,
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       criteria: [
@@ -26,14 +26,14 @@ export const EXPERIMENT: ScaleEntry = {
           ['Değişkenleri ayırt edemiyor.', 'Cannot tell the variables apart.'],
           ['Değişkenleri yardımla belirliyor.', 'Identifies the variables with help.'],
           ['Neyi değiştirip neyi ölçeceğini biliyor.', 'Knows what to change and what to measure.'],
-          ['Öteki değişkenleri de sabit tutuyor.', 'Also keeps the other variables constant.'],
+          ['Diğer değişkenleri de sabit tutuyor.', 'Also keeps the other variables constant.'],
         ]),
         criterion('D16', 'Güvenli çalışma', 'Working safely', [
-          ['Uyarılara karşın kurallara uymuyor.', 'Ignores the rules despite warnings.'],
+          ['Uyarılara rağmen kurallara uymuyor.', 'Ignores the rules despite warnings.'],
           ['Kurallara hatırlatılınca uyuyor.', 'Follows the rules when reminded.'],
           ['Araçları doğru ve güvenli kullanıyor.', 'Uses equipment correctly and safely.'],
           [
-            'Tehlikeyi önceden görüyor, yerini temiz bırakıyor.',
+            'Tehlikeyi önceden görüyor, çalışma alanını temiz bırakıyor.',
             'Foresees hazards and leaves the bench clean.',
           ],
         ]),
@@ -42,13 +42,13 @@ export const EXPERIMENT: ScaleEntry = {
           ['Kayıtları eksik ya da birimsiz.', 'Records are incomplete or lack units.'],
           ['Verileri eksiksiz ve birimleriyle yazıyor.', 'Records all data, with units.'],
           [
-            'Ölçümü yineliyor, verileri tablo ya da grafikle gösteriyor.',
+            'Ölçümü tekrarlıyor, verileri tablo ya da grafikle gösteriyor.',
             'Repeats measurements and shows them in a table or graph.',
           ],
         ]),
         criterion('FBAB8', 'Sonuca varma', 'Reaching a conclusion', [
-          ['Sonucu verilerle ilgisiz.', 'The conclusion is unrelated to the data.'],
-          ['Verileri yineliyor ama yorumlamıyor.', 'Restates the data without interpreting it.'],
+          ['Vardığı sonuç verilerle ilgisiz.', 'The conclusion is unrelated to the data.'],
+          ['Verileri aktarıyor ama yorumlamıyor.', 'Restates the data without interpreting it.'],
           ['Verilere dayanan bir sonuca varıyor.', 'Reaches a conclusion based on the data.'],
           [
             'Sonucu hipotezle karşılaştırıyor, hata kaynaklarını tartışıyor.',
@@ -66,7 +66,7 @@ export const PROBLEM_SOLVING: ScaleEntry = {
   grades: [2, 12],
   name: ['Problem Çözme Ölçeği', 'Problem solving'],
   summary: ['Yalnızca sonucu değil, çözüm yolunu da puanlar.', 'Scores the method as well as the answer.'],
-  levels: FOUR_LEVELS,
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       criteria: [
@@ -103,10 +103,13 @@ export const PROBLEM_SOLVING: ScaleEntry = {
             'Also explains with a figure, table or symbols.',
           ],
         ]),
-        criterion('MAB1.1', 'Sonucu denetleme', 'Checking the result', [
-          ['Sonucunu denetlemiyor.', 'Does not check the result.'],
+        criterion('MAB1.1', 'Sonucu kontrol etme', 'Checking the result', [
+          ['Sonucunu kontrol etmiyor.', 'Does not check the result.'],
           ['Hatırlatılınca işlemlerine yeniden bakıyor.', 'Looks over the working when reminded.'],
-          ['Sonucun akla yatkınlığını kendisi denetliyor.', 'Checks unprompted that the result makes sense.'],
+          [
+            'Sonucun mantıklı olup olmadığını kendisi kontrol ediyor.',
+            'Checks unprompted that the result makes sense.',
+          ],
           ['Sonucu başka bir yolla doğruluyor.', 'Confirms the result by another method.'],
         ]),
       ],

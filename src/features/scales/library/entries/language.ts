@@ -1,4 +1,4 @@
-import { criterion, FIVE_LEVELS, FOUR_LEVELS, YES_NO, type ScaleEntry } from '../entry';
+import { criterion, FIVE_LEVELS, FOUR_LEVELS, RUBRIC_LEVELS, YES_NO, type ScaleEntry } from '../entry';
 
 export const SPEAKING: ScaleEntry = {
   key: 'speaking',
@@ -23,13 +23,13 @@ export const SPEAKING: ScaleEntry = {
     {
       title: ['Dil', 'Language'],
       criteria: [
-        criterion('TAB3.3', 'Sözcükleri doğru söyler', 'Pronounces words correctly'),
+        criterion('TAB3.3', 'Sözcükleri doğru telaffuz eder', 'Pronounces words correctly'),
         criterion('TAB3.3', 'Yerinde ve çeşitli sözcükler seçer', 'Chooses apt and varied words'),
         criterion('TAB3.3', 'Anlaşılır cümleler kurar', 'Builds clear sentences'),
       ],
     },
     {
-      title: ['Sunuş', 'Delivery'],
+      title: ['Sunum', 'Delivery'],
       criteria: [
         criterion('TAB3.3', 'Sesini, vurgusunu ve tonunu ayarlar', 'Controls volume, stress and tone'),
         criterion('TAB3.1', 'Akıcı konuşur', 'Speaks fluently'),
@@ -45,8 +45,8 @@ export const LISTENING: ScaleEntry = {
   grades: [1, 12],
   name: ['Dinleme/İzleme Becerisi Ölçeği', 'Listening'],
   summary: [
-    'Bir metni dinlerken ya da izlerken ve sonrasında.',
-    'During and after listening to or watching a text.',
+    'Dinleme/izleme sırasında ve sonrasında gözlenen altı ölçüt.',
+    'Six criteria to observe during and after listening or viewing.',
   ],
   levels: FOUR_LEVELS,
   groups: [
@@ -72,7 +72,7 @@ export const READING: ScaleEntry = {
     'Ana fikirden değerlendirmeye, anlamanın beş yönü.',
     'Five sides of comprehension, from main idea to judgement.',
   ],
-  levels: FOUR_LEVELS,
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       criteria: [
@@ -95,7 +95,7 @@ export const READING: ScaleEntry = {
           ],
         ]),
         criterion('KB2.10', 'Çıkarım yapma', 'Making inferences', [
-          ['Yalnızca açıkça yazılanı yineliyor.', 'Only repeats what is stated.'],
+          ['Yalnızca açıkça yazılanı tekrarlıyor.', 'Only repeats what is stated.'],
           ['Yönlendirilince basit çıkarımlar yapıyor.', 'Makes simple inferences when guided.'],
           ['Neden ve sonuçları kendisi çıkarıyor.', 'Infers causes and results unaided.'],
           ['Çıkarımlarını metinden kanıtlarla destekliyor.', 'Backs inferences with evidence from the text.'],
@@ -135,9 +135,9 @@ export const READING_ALOUD: ScaleEntry = {
       criteria: [
         criterion('TAB2.1', 'Harf, hece ya da satır atlamadan okur', 'Skips no letters, syllables or lines'),
         criterion('TAB2.1', 'Sözcükleri hecelemeden okur', 'Reads whole words without sounding out'),
-        criterion('TAB2.1', 'Noktalama işaretlerinde durur', 'Pauses at punctuation'),
-        criterion('E1.5', 'Duyulur bir sesle okur', 'Reads loudly enough to be heard'),
-        criterion('TAB2.2', 'Sesini anlama göre değiştirir', 'Matches the voice to the meaning'),
+        criterion('TAB2.1', 'Noktalama işaretlerine dikkat eder', 'Pauses at punctuation'),
+        criterion('E1.5', 'İşitilebilir bir sesle okur', 'Reads loudly enough to be heard'),
+        criterion('TAB2.2', 'Vurgu ve tonlamaya dikkat eder', 'Matches the voice to the meaning'),
         criterion('TAB2.2', 'Okuduğuyla ilgili soruyu yanıtlar', 'Answers a question on the passage'),
       ],
     },
@@ -153,7 +153,7 @@ export const WRITING: ScaleEntry = {
     'Her tür metin için içerik, düzen, dil ve yazım.',
     'Content, structure, language and spelling, for any kind of text.',
   ],
-  levels: FOUR_LEVELS,
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       criteria: [
@@ -171,7 +171,7 @@ export const WRITING: ScaleEntry = {
         ]),
         criterion('TAB4.2', 'Sözcük seçimi', 'Choice of words', [
           ['Sözcükler sık sık yanlış anlamda kullanılmış.', 'Words are often misused.'],
-          ['Sözcükler doğru ama çok yineleniyor.', 'Words are right but often repeated.'],
+          ['Sözcükler doğru ama sık tekrarlanmış.', 'Words are right but often repeated.'],
           ['Sözcükler yerinde ve çeşitli.', 'Words are apt and varied.'],
           ['Sözcük ve deyimler anlatımı canlandırıyor.', 'Words and idioms bring the text to life.'],
         ]),

@@ -15,9 +15,9 @@ export const PARTICIPATION: ScaleEntry = {
       title: ['Derse hazırlık', 'Preparation'],
       criteria: [
         criterion('D16', 'Derse zamanında gelir', 'Comes to the lesson on time'),
-        criterion('E2.2', 'Araç gerecini yanında bulundurur', 'Brings the materials needed'),
+        criterion('E2.2', 'Ders araç gereçlerini getirir', 'Brings the materials needed'),
         criterion('SDB1.2', 'Konuya önceden göz atar', 'Looks over the topic beforehand'),
-        criterion('D3', 'Ödevlerini gününde tamamlar', 'Finishes homework on time'),
+        criterion('D3', 'Ödevlerini zamanında tamamlar', 'Finishes homework on time'),
       ],
     },
     {
@@ -32,7 +32,7 @@ export const PARTICIPATION: ScaleEntry = {
     {
       title: ['Araştırma ve sorgulama', 'Inquiry'],
       criteria: [
-        criterion('E3.8', 'Konuyu açan sorular sorar', 'Asks questions that open up the topic'),
+        criterion('E3.8', 'Konuyu derinleştiren sorular sorar', 'Asks questions that open up the topic'),
         criterion('KB2.6', 'Farklı kaynaklardan bilgi toplar', 'Gathers information from several sources'),
         criterion('OB1', 'Bilginin doğruluğunu sorgular', 'Checks whether information is sound'),
         criterion('KB2.10', 'Gözlemlerinden sonuç çıkarır', 'Draws conclusions from observations'),

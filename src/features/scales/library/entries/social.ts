@@ -1,12 +1,15 @@
-import { criterion, FOUR_LEVELS, HOW_OFTEN, type ScaleEntry } from '../entry';
+import { criterion, FOUR_LEVELS, RUBRIC_LEVELS, HOW_OFTEN, type ScaleEntry } from '../entry';
 
 export const GROUP_WORK: ScaleEntry = {
   key: 'group-work',
   type: 'rubric',
   grades: [2, 12],
   name: ['Grup Çalışması Ölçeği', 'Group work'],
-  summary: ['Her öğrencinin gruba kendi katkısı.', "Each student's own part in the group."],
-  levels: FOUR_LEVELS,
+  summary: [
+    'Her öğrencinin gruba katkısını dört ölçütle puanlar.',
+    "Scores each student's part in the group on four criteria.",
+  ],
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       criteria: [
@@ -17,7 +20,7 @@ export const GROUP_WORK: ScaleEntry = {
           ['Görevini bitirip arkadaşlarına destek oluyor.', 'Finishes their share and supports others.'],
         ]),
         criterion('SDB2.2', 'Fikir paylaşma', 'Sharing ideas', [
-          ['Konuşmalara katılmıyor.', 'Stays out of the discussion.'],
+          ['Grup içi tartışmalara katılmıyor.', 'Stays out of the discussion.'],
           ['Sorulunca fikrini söylüyor.', 'Gives an idea when asked.'],
           ['Kendiliğinden fikir öneriyor.', 'Offers ideas unprompted.'],
           ['Başkalarının fikirlerini de geliştiriyor.', 'Also builds on the ideas of others.'],
@@ -61,8 +64,12 @@ export const SOCIAL_EMOTIONAL: ScaleEntry = {
     {
       title: ['Sosyal yaşam', 'With others'],
       criteria: [
-        criterion('SDB2.1', 'İsteğini kırmadan dile getirir', 'Says what they need without hurting others'),
-        criterion('SDB2.2', 'Ortak amaç için birlikte çalışır', 'Works with others towards a shared aim'),
+        criterion(
+          'SDB2.1',
+          'İsteklerini kimseyi kırmadan dile getirir',
+          'Says what they need without hurting others',
+        ),
+        criterion('SDB2.2', 'Ortak bir amaç için iş birliği yapar', 'Works with others towards a shared aim'),
         criterion('SDB2.3', 'Başkalarının duygularını fark eder', 'Notices how others feel'),
       ],
     },
@@ -73,7 +80,7 @@ export const SOCIAL_EMOTIONAL: ScaleEntry = {
         criterion('SDB3.2', 'Bir yol işe yaramayınca başkasını dener', 'Tries another way when one fails'),
         criterion(
           'SDB3.3',
-          'Karar verirken sonuçlarını düşünür',
+          'Karar vermeden önce sonuçlarını düşünür',
           'Thinks of the consequences before deciding',
         ),
       ],
@@ -96,8 +103,8 @@ export const VALUES: ScaleEntry = {
       criteria: [
         criterion('D14', 'Farklı görüşlere saygı gösterir', 'Respects different views'),
         criterion('D16', 'Verdiği sözü tutar', 'Keeps promises'),
-        criterion('D6', 'Hatasını açıkça söyler', 'Owns up to mistakes'),
-        criterion('D1', 'Sırasını bekler, hakkı gözetir', 'Takes turns and plays fair'),
+        criterion('D6', 'Hatasını dürüstçe kabul eder', 'Owns up to mistakes'),
+        criterion('D1', 'Başkasının sırasını ve hakkını gözetir', 'Takes turns and plays fair'),
         criterion('D20', 'İhtiyacı olana yardım eder', 'Helps those who need it'),
         criterion('D12', 'Güçlük karşısında sabreder', 'Is patient with difficulty'),
         criterion('D17', 'Malzemeyi israf etmez', 'Does not waste materials'),

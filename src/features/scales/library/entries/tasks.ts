@@ -1,4 +1,4 @@
-import { criterion, FIVE_LEVELS, FOUR_LEVELS, YES_NO, type ScaleEntry } from '../entry';
+import { criterion, FIVE_LEVELS, RUBRIC_LEVELS, YES_NO, type ScaleEntry } from '../entry';
 
 export const PROJECT: ScaleEntry = {
   key: 'project',
@@ -9,7 +9,7 @@ export const PROJECT: ScaleEntry = {
     'Planlamadan sunuma, projenin sekiz aşaması.',
     'Eight stages of a project, from the plan to the talk.',
   ],
-  levels: FOUR_LEVELS,
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       title: ['Hazırlık', 'Preparation'],
@@ -25,7 +25,7 @@ export const PROJECT: ScaleEntry = {
         ]),
         criterion('SDB1.2', 'Çalışmayı planlama', 'Planning the work', [
           ['Çalışma planı yok.', 'There is no plan of work.'],
-          ['Adımlar sıralanmış, takvimi yok.', 'Steps are listed, without dates.'],
+          ['Adımlar sıralanmış ama takvim yok.', 'Steps are listed, without dates.'],
           ['Adımlar ve takvim belli, çoğuna uyulmuş.', 'Steps and dates are set and mostly kept.'],
           ['Plana uyulmuş, gerektiğinde plan güncellenmiş.', 'The plan is kept, and revised when needed.'],
         ]),
@@ -107,7 +107,7 @@ export const PERFORMANCE: ScaleEntry = {
     'Her derse uyan, her biri 20 puanlık beş ölçüt.',
     'Five criteria for any subject, each worth 20 points.',
   ],
-  levels: FOUR_LEVELS,
+  levels: RUBRIC_LEVELS,
   groups: [
     {
       criteria: [
@@ -136,7 +136,7 @@ export const PERFORMANCE: ScaleEntry = {
           ['Ürün özenli, ayrıntıları düşünülmüş.', 'The product is careful, down to its details.'],
         ]),
         criterion('SDB1.2', 'Zamanı kullanma', 'Managing time', [
-          ['Hatırlatmalara karşın çok gecikmiş.', 'Very late despite reminders.'],
+          ['Hatırlatmalara rağmen çok gecikmiş.', 'Very late despite reminders.'],
           ['Kısa bir gecikmeyle teslim edilmiş.', 'Handed in slightly late.'],
           ['Hatırlatılınca zamanında teslim edilmiş.', 'Handed in on time after a reminder.'],
           ['Her aşama, hatırlatılmadan zamanında bitmiş.', 'Every stage is on time without reminders.'],
