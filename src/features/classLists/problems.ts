@@ -5,6 +5,7 @@ import { groupBy } from '@/lib/collections';
 import { fold } from '@/lib/text';
 import type { ListRow } from './reading/listRows';
 import type { Doubt, FoundClass } from './reading/types';
+import { nameKey } from './similarNames';
 
 export interface Problem {
   reason: string;
@@ -19,7 +20,7 @@ function describeDoubt(doubt: Doubt): string {
     case 'name':
       return t`The name may be misread.`;
     case 'notAStudent':
-      return t`This row has no number, and may not be a student.`;
+      return t`This row may not be a student.`;
     case 'unaligned':
       return t`The columns did not line up. Check the number and the name.`;
     case 'otherNames':
@@ -37,8 +38,11 @@ export function findProblems(rows: ListRow[]): (Problem | undefined)[] {
     const reason = studentSchema.safeParse(row).error?.issues[0]?.message;
     if (reason) return { reason, isDoubt: false };
     const number = row.schoolNo.trim();
-    const [first, second] = twins.get(identity(row)) ?? [];
-    if (number && second)
+    const duplicates = twins.get(identity(row)) ?? [];
+    const [first] = duplicates;
+    // The first of identical rows stays valid, so that dropping the red rows keeps the student.
+    const hasConflict = duplicates.some((other) => nameKey(other) !== nameKey(row));
+    if (number && (hasConflict || row !== first))
       return { reason: t`Number ${number} is on the list more than once.`, isDoubt: false };
     if (row.isChecked) return undefined;
     if (row.doubt) return { reason: describeDoubt(row.doubt), isDoubt: true };

@@ -1,8 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { t } from '@lingui/core/macro';
 import { analyse } from 'chardet';
+import { createMarkupScanner, scanDelimitedText } from './dimensions';
 import { asOneTable } from './html';
-import { checkRowCount, damaged, unreadable } from './refusals';
+import { damaged, unreadable } from './refusals';
 import type { Sheet } from './sheet';
 import { readSpreadsheet } from './spreadsheet';
 
@@ -32,13 +33,17 @@ function separatorOf(text: string): string {
 /** CSV, lines of text, or the HTML and XML that some systems save as ".xls". */
 export function readText(source: string): Sheet[] {
   if (source.includes('\0')) throw damaged();
-  if (/^\s*<\?xml/.test(source) && /<(\w+:)?Workbook\b/.test(source))
-    return readSpreadsheet(source.trimStart());
-  if (/^\s*</.test(source) && /<table\b/i.test(source)) return readSpreadsheet(asOneTable(source));
+  if (/^\s*</.test(source)) {
+    const scanMarkup = createMarkupScanner();
+    scanMarkup(source);
+    if (/^\s*<\?xml/.test(source) && /<(\w+:)?Workbook\b/.test(source))
+      return readSpreadsheet(source.trimStart());
+    if (/<table\b/i.test(source)) return readSpreadsheet(asOneTable(source));
+  }
 
   const text = source.replace(/\r\n?/g, '\n');
-  const lineEnds = /[^\s;,|][^\n]*/g;
-  for (let count = 1; lineEnds.test(text); count += 1) checkRowCount(count);
+  const separator = separatorOf(text);
+  scanDelimitedText(text, separator);
   // Excel's own "sep=" line also stops SheetJS from taking the first characters for another format's signature.
-  return readSpreadsheet(/^sep=.\n/.test(text) ? text : `sep=${separatorOf(text)}\n${text}`);
+  return readSpreadsheet(/^sep=.\n/.test(text) ? text : `sep=${separator}\n${text}`);
 }

@@ -15,18 +15,23 @@ function cellText(cell: CellObject | undefined, date1904: boolean): string {
   return /^0+$/.test(format) ? String(cell.v).padStart(format.length, '0') : String(cell.v);
 }
 
+/** Unlike forEach, takes no time for holes: a damaged cell address can make an array billions long. */
+function listSparseEntries<T>(items: T[] = []): [number, T][] {
+  return Object.entries(items).map(([index, item]) => [Number(index), item]);
+}
+
 // A sheet's declared range often covers empty, formatted cells, so only filled cells are walked.
 function filledRows(sheet: WorkSheet, date1904: boolean): string[][] {
   const rows: string[][] = [];
-  (sheet['!data'] as CellObject[][] | undefined)?.forEach((cells, row) =>
-    cells?.forEach((cell, column) => {
+  for (const [rowIndex, cells] of listSparseEntries(sheet['!data'] as CellObject[][] | undefined)) {
+    for (const [columnIndex, cell] of listSparseEntries(cells)) {
       const text = cellText(cell, date1904);
-      if (!text.trim()) return;
-      checkRowCount(row + 1);
-      checkColumnCount(column + 1);
-      (rows[row] ??= [])[column] = text;
-    }),
-  );
+      if (!text.trim()) continue;
+      checkRowCount(rowIndex + 1);
+      checkColumnCount(columnIndex + 1);
+      (rows[rowIndex] ??= [])[columnIndex] = text;
+    }
+  }
   return Array.from(rows, (cells = []) => Array.from(cells, (text = '') => text));
 }
 

@@ -1,50 +1,62 @@
-import { Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
-import { sum } from '@/lib/collections';
-import { checkUnpackedSize } from './refusals';
+import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+import { createMarkupScanner } from './dimensions';
+import { checkUnpackedSize, damaged } from './refusals';
 
 export type ZipParts = Record<string, Uint8Array>;
 
 const TEXT_PART = /\.(xml|rels)$|^xl\/(?!printerSettings|embeddings).*\.bin$|^mimetype$/i;
+const TABLE_PART = /^(xl\/worksheets\/[^/]+|word\/document\d*|content)\.xml$/i;
 
-// Deflate expands at most a thousandfold, so one step adds at most 4 MB.
-const STEP = 4096;
+// Deflate expands at most a thousandfold, so one chunk adds at most 4 MB.
+const INPUT_CHUNK_BYTES = 4096;
+// A smaller part parses quickly, and the limits are checked again after parsing.
+const MIN_SCANNED_BYTES = 1024 * 1024;
 
-function joined(chunks: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(sum(chunks.map((chunk) => chunk.length)));
-  let offset = 0;
-  for (const chunk of chunks.splice(0)) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
-}
-
-/** The parts of an office file that hold its text. A zip may lie about its sizes, so the output is counted too. */
-export function unpack(bytes: Uint8Array): ZipParts {
-  let declared = 0;
+/** Returns each entry's uncompressed size as the central directory declares it. */
+function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
+  const sizes = new Map<string, number>();
+  let totalSize = 0;
   unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      checkUnpackedSize((declared += originalSize));
+    filter: ({ name, originalSize }) => {
+      sizes.set(name, originalSize);
+      totalSize += originalSize;
+      checkUnpackedSize(totalSize);
       return false;
     },
   });
+  return sizes;
+}
 
+/** Inflates the parts of an office file that hold its text. Throws as soon as a part exceeds its declared size. */
+export function unpack(bytes: Uint8Array): ZipParts {
+  const declaredSizes = readDeclaredSizes(bytes);
   const parts: ZipParts = {};
-  let unpacked = 0;
-  const stream = new Unzip((file) => {
-    if (!TEXT_PART.test(file.name)) return;
-    const chunks: Uint8Array[] = [];
-    file.ondata = (error, chunk, isLast) => {
+
+  const stream = new Unzip((entry) => {
+    if (!TEXT_PART.test(entry.name)) return;
+    if (parts[entry.name]) throw damaged();
+    const part = new Uint8Array(declaredSizes.get(entry.name) ?? 0);
+    parts[entry.name] = part;
+    const isScanned = TABLE_PART.test(entry.name) && part.length >= MIN_SCANNED_BYTES;
+    const scanMarkup = createMarkupScanner();
+    let length = 0;
+
+    entry.ondata = (error, chunk, isLast) => {
       if (error) throw error;
-      checkUnpackedSize((unpacked += chunk.length));
-      chunks.push(chunk);
-      if (isLast) parts[file.name] = joined(chunks);
+      if (length + chunk.length > part.length) throw damaged();
+      if (isScanned) scanMarkup(strFromU8(chunk, true));
+      part.set(chunk, length);
+      length += chunk.length;
+      if (isLast && length < part.length) throw damaged();
     };
-    file.start();
+    entry.start();
   });
   stream.register(UnzipInflate);
-  for (let offset = 0; offset < bytes.length; offset += STEP)
-    stream.push(bytes.subarray(offset, offset + STEP), offset + STEP >= bytes.length);
+
+  for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
+    const end = offset + INPUT_CHUNK_BYTES;
+    stream.push(bytes.subarray(offset, end), end >= bytes.length);
+  }
   return parts;
 }
 

@@ -9,9 +9,15 @@ export function plainWords(text: string): string {
 
 /** The digits of a whole number, however it was typed or saved: 15, "15.", "15,00", "'15", "1.204". */
 export function asNumber(cell: string): string | undefined {
-  if (!/\d/.test(cell)) return undefined;
-  const text = cell.replace(/^[='"#+(\s]+|["\s.):–-]+$/g, '').replace(/[.,]00?$/, '');
-  const digits = /^\d{1,3}([.,'’\s]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
+  if (!/[\d０-９]/.test(cell)) return undefined;
+  // With a larger exponent, the spreadsheet has rounded digits away.
+  if (/^\d([.,]\d+)?e\+?0?[0-4]$/i.test(cell))
+    return /^\d+$/.exec(String(Number(cell.replace(',', '.'))))?.[0];
+  const text = cell
+    .replace(/[０-９]/g, (digit) => digit.normalize('NFKC'))
+    .replace(/^[='"#+(\s]+|["\s.):–-]+$/g, '')
+    .replace(/[.,]00?$/, '');
+  const digits = /^\d{1,3}([.,'’ \u00a0\u202f]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
   return /^\d{1,10}$/.test(digits) ? digits : undefined;
 }
 
@@ -29,12 +35,15 @@ export function isName(cell: string): boolean {
 export const isGender = (cell: string): boolean =>
   /^(k[il1]z|erkek|kadin|male|female|[ke])$/.test(plainWords(cell));
 
-/** A word that fills a column beside the names, such as boarding or attendance. */
-export function isStatus(cell: string): boolean {
-  return /^((parali |parasiz )?yatili|gunduzlu|tasimali|aktif|pasif|var|yok|evet|hayir|gel(me)?di|gecti|kaldi)$/.test(
-    plainWords(cell),
-  );
-}
+const REMARK =
+  /^((parali|parasiz)( yatili)?|yatili|gunduzlu|tasimali|nakil( \w+)?|kaynastirma|bep|(anne|baba|veli)si)$/;
+const STATUS = /^(aktif|pasif|var|yok|evet|hayir|gel(me)?di|gecti|kaldi)$/;
+
+/** A word that follows some students' names and is never part of a name. */
+export const isRemark = (cell: string): boolean => REMARK.test(plainWords(cell));
+
+/** A word that fills a column beside the names, such as boarding or attendance. Some are also surnames. */
+export const isStatus = (cell: string): boolean => STATUS.test(plainWords(cell)) || isRemark(cell);
 
 /** The part of the items that pass, from 0 to 1. */
 export function share<T>(items: readonly T[], passes: (item: T, index: number) => unknown): number {

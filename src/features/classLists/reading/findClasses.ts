@@ -62,11 +62,22 @@ function splitAtRestarts(table: ListTable, title = UNTITLED): FoundClass[] {
   }));
 }
 
+/** Whether a table without a header holds students, and not other data with a column of words. */
+function holdsStudents({ roles, rows }: ListTable): boolean {
+  const names = rows.map(({ cells }) =>
+    cells.filter((cell, index) => isNameHeading(roles[index]) && isName(cell)).join(' '),
+  );
+  const distinctCount = new Set(names.filter(Boolean)).size;
+  const hasSurnames = names.some((name) => /\s/.test(name));
+  return (
+    distinctCount >= rows.length / 2 &&
+    (hasSurnames || roles.includes('schoolNo') || !roles.includes('other'))
+  );
+}
+
 function classesIn(section: Section): FoundClass[] {
   const table = toTable(section);
-  const hasName = ({ cells }: SourceRow): boolean =>
-    cells.some((cell, index) => isNameHeading(table.roles[index]) && isName(cell));
-  if (!section.header && share(table.rows, hasName) <= 0.5) return [];
+  if (!section.header && !holdsStudents(table)) return [];
   const last = table.rows.at(-1);
   if (last) last.footer ??= section.rows.at(-1)?.footer;
   if (!table.roles.includes('className')) return splitAtRestarts(table, section.title);

@@ -13,22 +13,36 @@ const WORDING =
   /\b(sinifi?|sube(si)?|liste(si)?|ogrenci\w*|ogretim|egitim|donemi?|dersi?|sayfa|tarihi?|cizelgesi|yoklama|ortalama\w*|raporu?|class|list|school|students?|report|average|page \d+)\b|^(kizlar|erkekler)$/;
 const COUNTS = /^(genel )?(toplam|total)\b|ogrenci sayisi|\bmevcu(t|du) \d|^(kiz|erkek)( sayisi)? \d/;
 
+const SPREADSHEET_ERROR = /^#[#\p{Lu}/0]+[!?]?$/u;
+
 export const isStaffLine = (text: string): boolean => STAFF.test(plainWords(text));
 
 export function isFurniture(text: string): boolean {
   const words = plainWords(text);
   return (
     DATE.test(text) ||
-    /^(#|\/\/)\s*\D|^\D{2,40}:/.test(text) ||
+    (/^(#|\/\/)\s*\D|^\D{2,40}:/.test(text) && !SPREADSHEET_ERROR.test(text)) ||
     [LETTERHEAD, STAFF, WORDING, COUNTS].some((pattern) => pattern.test(words))
   );
 }
 
 export const isPersonName = (cell: string): boolean => isName(cell) && !isFurniture(cell);
 
-/** A line of text that starts with numbers and goes on with a name. Its first number may be misread. */
+const NUMBERED_LINE =
+  /^(?:(?:\S{1,4}\s)?[^\p{L}\d]*\d\P{L}*|\d\d?\s+\S{0,4}\d\S{0,4}\s+)(\p{L}[\p{L}.'’]+(?:\s+\p{L}+)?)/u;
+
+/** Whether a line that reads as a title or a caption could also be a student: "9 E Nur Tan", "15 Elif Dönem". */
+export function resemblesStudent(line: string): boolean {
+  const words = plainWords(line);
+  return (
+    /^\w{0,4}\d\w{0,4}\s+(\w{1,5}\s+)?\p{L}{2,}\s+\p{L}{2,}/u.test(line) &&
+    ![LETTERHEAD, STAFF, COUNTS, /\b(sinif|sube|liste|ogrenci)/].some((pattern) => pattern.test(words))
+  );
+}
+
+/** A line of text that starts with numbers and goes on with a name. One of two numbers may be misread. */
 export function isNumberedLine(line: string): boolean {
-  const name = /^(?:\S{1,4}\s)?[^\p{L}\d]*\d\P{L}*(\p{L}[\p{L}.'’]+(?:\s+\p{L}+)?)/u.exec(line)?.[1];
+  const name = NUMBERED_LINE.exec(line)?.[1];
   return !!name && !isFurniture(name) && !DATE.test(line) && !LETTERHEAD.test(plainWords(line));
 }
 

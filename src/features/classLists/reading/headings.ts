@@ -1,10 +1,11 @@
 import { isNumber, plainWords } from './cells';
 import type { Heading } from './types';
 
-const OWNER = '(ogrenci(nin|ler|lerin)?|ogrn?|students?|pupils?)';
-const NO = '(no|nu|nr|num|nosu|numara|numarasi|number|id)';
-const FIRST = '(adi?|isim|ismi|onadi?|name|first(names?)?|givennames?|forenames?)';
-const LAST = '(soyadi?|soyisim|soyismi|surname|last(name)?|familyname)';
+// The endings -nız and -niz come from online forms, which ask for "your name".
+const OWNER = '(ogrenci(nin|ler|lerin)?|ogrn?|cocugun(uzun)?|students?|pupils?)';
+const NO = '(no|nu|nr|num|nosu|numara(si|niz)?|number|id)';
+const FIRST = '(ad(i|iniz|lari)?|isim|ismi(niz)?|onadi?|name|first(names?)?|givennames?|forenames?)';
+const LAST = '(soyad(i|iniz|lari)?|soyisim|soyismi(niz)?|surname|last(name)?|familyname)';
 
 // Matched against the heading's letters alone, so spacing and punctuation don't matter.
 const PATTERNS = (
@@ -16,7 +17,7 @@ const PATTERNS = (
     ['lastName', `${OWNER}?${LAST}`],
     ['fullName', `${OWNER}?(${FIRST}(ve|and)?${LAST}|fullname|tamadi?|isimler|names)|${OWNER}`],
     ['surnameFirst', `${OWNER}?${LAST}(ve|and)?${FIRST}`],
-    ['className', `${OWNER}?((sinifi?|sube(si)?|class|section)(ve|adi|name)?){1,2}`],
+    ['className', `${OWNER}?((sinif(i|iniz)?|sube(si|niz)?|class|section)(ve|adi|name)?){1,2}`],
     ['other', `cinsiyeti?|gender|(tc|tckimlik|kimlik|tel|telefon)${NO}|pansiyon(durumu?)?|dogumtarihi`],
   ] as const
 ).map(([heading, pattern]) => ({ heading, pattern: new RegExp(`^(${pattern})$`) }));
@@ -31,7 +32,9 @@ export const isNumberHeading = (heading?: Heading): boolean => NUMBER_HEADINGS.i
 export function headingOf(cell: string): Heading | undefined {
   if (!cell) return undefined;
   if (cell === '#' || cell === '№') return 'number';
-  const letters = plainWords(cell.replace(/\(.*\)/, '')).replace(/ /g, '');
+  const [qualifier = ''] = /\(.*\)/.exec(cell) ?? [];
+  if (qualifier && mentionsParent(qualifier)) return undefined;
+  const letters = plainWords(cell.replace(qualifier, '')).replace(/ /g, '');
   return PATTERNS.find(({ pattern }) => pattern.test(letters))?.heading;
 }
 

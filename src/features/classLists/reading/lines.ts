@@ -1,6 +1,15 @@
 // Lists that were typed, pasted or recognised as lines of text, with no columns to go by.
-import { ascendingShare, hasLetters, isGender, isNationalId, isSequence, isStatus, share } from './cells';
-import { isFurniture } from './furniture';
+import {
+  ascendingShare,
+  hasLetters,
+  isGender,
+  isNationalId,
+  isRemark,
+  isSequence,
+  isStatus,
+  plainWords,
+  share,
+} from './cells';
 import { headingOf, isNumberHeading, mentionsParent } from './headings';
 import { isClassLabel } from './titles';
 import type { Doubt, Heading, SourceRow } from './types';
@@ -16,10 +25,13 @@ interface Line {
 const isDigits = (word = ''): boolean => /^\d+$/.test(word);
 const isUpperCase = (word: string): boolean => word === word.toUpperCase();
 
-function parseLine(text: string): Line {
-  const all = text.replace(/\t/g, ' \t ').split(/(?:[^\S\t]|[|[\]_])+/);
+const splitWords = (text: string): string[] => text.replace(/\t/g, ' \t ').split(/(?:[^\S\t]|[|[\]_])+/);
+
+function parseLine(text: string, hasClassColumn: boolean): Line {
+  const all = splitWords(text);
+  const className = hasClassColumn ? all.find(isClassLabel) : undefined;
   const words = all
-    .filter((word) => !isClassLabel(word))
+    .filter((word) => word !== className)
     .join(' ')
     // "15-Ali" and "1.15 Ali"; and a PDF viewer copies e-Okul's rows as "3 IŞIL KızDENEMECİ1".
     .replace(/^[^\p{L}]+(?=\p{L}[\p{L}.'’])/u, (lead) => `${lead.replace(/[^\d*?]+/g, ' ')} `)
@@ -35,7 +47,7 @@ function parseLine(text: string): Line {
   return {
     numbers: lead.filter((word) => /[\p{L}\d?]/u.test(word)).map((word) => (isDigits(word) ? word : '')),
     words: words.slice(lead.length),
-    className: all.find(isClassLabel) ?? '',
+    className: className ?? '',
   };
 }
 
@@ -47,19 +59,33 @@ function genderTest(lines: Line[]): (word: string) => boolean {
   return (word) => isGender(word) && isUpperCase(word) === inCapitals;
 }
 
-function nameAndNumberAfter({ words }: Line, isGenderWord: (word: string) => boolean): [string, string] {
+/** Where the other lines end with a gender, the last word of a line without one may be a misread gender. */
+function mayEndWithMisreadGender({ words }: Line, isGenderWord: (word: string) => boolean): boolean {
+  const nameWords = words.filter(hasLetters);
+  const genderInSameCase = isUpperCase(nameWords.at(-1) ?? '') ? 'KIZ' : 'Kız';
+  return nameWords.length > 2 && !nameWords.some(isGenderWord) && isGenderWord(genderInSameCase);
+}
+
+function nameAndNumberAfter(
+  { words }: Line,
+  isGenderWord: (word: string) => boolean,
+  hasStatusColumn: boolean,
+): [string, string] {
+  const endsName = (word: string): boolean =>
+    !hasLetters(word) ||
+    word.includes(':') ||
+    plainWords(word) === 'ogrenci' ||
+    (hasStatusColumn ? isStatus(word) : isRemark(word));
   const gender = words.map(isGenderWord).lastIndexOf(true);
   const end = words.findIndex(
     (word, index) =>
       index > 0 &&
       word !== '\t' &&
-      (index === gender ||
-        /^[\d(]/.test(word) ||
-        (index > 1 && (!hasLetters(word) || isFurniture(word) || isStatus(word)))),
+      (index === gender || /^[\d(]/.test(word) || (index > 1 && endsName(word))),
   );
   const name = (end < 0 ? words : words.slice(0, end)).filter((word) => word === '\t' || hasLetters(word));
   const [number = '', ...more] = end < 0 ? [] : (words.slice(end).join(' ').match(/\d+/g) ?? []);
-  return [name.join(' ').replace(/[,;]$/, ''), more.length === 0 ? number : ''];
+  return [name.join(' ').trim().replace(/[,;]$/, ''), more.length === 0 ? number : ''];
 }
 
 /** Of a counter and a school number only one was read. It is the school number if only that fits its neighbours. */
@@ -79,7 +105,11 @@ export function linesToColumns(
   header: string[],
   rows: SourceRow[],
 ): { headings: (Heading | undefined)[]; rows: SourceRow[] } {
-  const lines = rows.map(({ cells }) => parseLine(cells.filter(Boolean).join(' ')));
+  const texts = rows.map(({ cells }) => cells.filter(Boolean).join(' '));
+  // On a few lines only, "1S" is a misread number and not a class.
+  const hasClassColumn = share(texts, (text) => splitWords(text).some(isClassLabel)) > 0.5;
+  const lines = texts.map((text) => parseLine(text, hasClassColumn));
+  const hasStatusColumn = share(lines, ({ words }) => words.slice(2).some(isStatus)) > 0.5;
   const numbered = lines.filter(({ numbers, words }) => numbers.length > 0 && words.length > 0);
   const said = header.map(headingOf);
   const pairs = numbered.filter(({ numbers }) => numbers.length > 1);
@@ -110,7 +140,7 @@ export function linesToColumns(
       hasPairs ? 'schoolNo' : isListed ? 'counter' : lone,
       said.includes('surnameFirst') ? 'surnameFirst' : 'fullName',
       numbered.length === 0 ? said.find(isNumberHeading) : undefined,
-      'className',
+      hasClassColumn ? 'className' : undefined,
     ],
     rows: lines.map((line, index) => {
       const count = line.numbers.length;
@@ -124,8 +154,8 @@ export function linesToColumns(
       const row = rows[index];
       return {
         ...row,
-        cells: [counter, number, ...nameAndNumberAfter(line, isGenderWord), line.className],
-        doubt: row?.doubt ?? doubt,
+        cells: [counter, number, ...nameAndNumberAfter(line, isGenderWord, hasStatusColumn), line.className],
+        doubt: doubt ?? row?.doubt ?? (mayEndWithMisreadGender(line, isGenderWord) ? 'name' : undefined),
       };
     }),
   };

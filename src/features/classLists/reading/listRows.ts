@@ -1,6 +1,7 @@
 import type { StudentFields } from '@/features/students/student';
 import { tidyLine } from '@/lib/text';
-import { asNumber, isName, isNationalId } from './cells';
+import { asNumber, isNationalId } from './cells';
+import { findNameDoubts } from './nameDoubts';
 import type { Doubt, ListTable, Role } from './types';
 
 /** A row of the preview. */
@@ -28,26 +29,27 @@ function splitName(name: string, isSurnameFirst: boolean): Names {
   return { firstName: words.join(' '), lastName: lastName ?? '', isSplitGuessed: true };
 }
 
+/** Removes national ids, and remarks in parentheses, which may name a disability. */
+const removePrivateText = (name: string): string => name.replace(/\d{11}|\([^()]*\)/g, ' ').trim();
+
 /** Only the number and the names leave the table. */
 export function listRows({ roles, rows }: Pick<ListTable, 'roles' | 'rows'>): ListRow[] {
-  return rows.map(({ cells, doubt }, key) => {
+  const students = rows.map(({ cells, doubt }, key): ListRow => {
     const cell = (role: Role): string => cells[roles.indexOf(role)] ?? '';
     const whole = cell('fullName') || cell('surnameFirst');
     const names = whole
-      ? splitName(whole, !cell('fullName'))
+      ? splitName(removePrivateText(whole), !cell('fullName'))
       : { firstName: cell('firstName'), lastName: cell('lastName') };
-    const [firstName = '', lastName = ''] = [names.firstName, names.lastName].map((name) =>
-      tidyLine(name.replace(/\d{11}/g, '')),
-    );
     const number = tidyLine(cell('schoolNo'));
-    const isOdd = (firstName || lastName) && !isName(`${firstName} ${lastName}`.trim());
     return {
       ...names,
       key,
       schoolNo: isNationalId(number) ? '' : (asNumber(number) ?? number),
-      firstName,
-      lastName,
-      doubt: doubt ?? (isNationalId(number) ? 'number' : isOdd ? 'name' : undefined),
+      firstName: tidyLine(removePrivateText(names.firstName)),
+      lastName: tidyLine(removePrivateText(names.lastName)),
+      doubt: doubt ?? (isNationalId(number) ? 'number' : undefined),
     };
   });
+  const nameDoubts = findNameDoubts(students);
+  return students.map((student, index) => ({ ...student, doubt: student.doubt ?? nameDoubts[index] }));
 }

@@ -4,10 +4,11 @@ import { UserError } from '@/lib/errors';
 import { kindOfFile, readTables, type Sheet } from '@/lib/tables/readTables';
 import { unreadable } from '@/lib/tables/refusals';
 import { refusalOf } from '../limit';
-import { isNumber, share } from './cells';
+import { isNumber, plainWords, share } from './cells';
 import { findClasses } from './findClasses';
+import { headingOf, isNameHeading } from './headings';
 import { doubtMisreadNumbers, recognisedRows } from './recognised/recognisedRows';
-import { sourceRows } from './sourceRows';
+import { sourceRows, tidyCell } from './sourceRows';
 import type { FoundClass, SourceRow } from './types';
 
 interface Options {
@@ -32,8 +33,26 @@ function rowsOf(sheet: Sheet): SourceRow[] {
   return isCellToALine ? recognisedRows(lines.flat()) : rows.map((cells) => ({ cells }));
 }
 
+const PLAN_HEADER_SEARCH_ROWS = 15;
+const PLAN_HEADINGS = [/^(hafta|tarih|week|start date)/, /^(kazanim|ogrenme cikti|(learning )?outcome)/];
+
+/** The other file that teachers import, and so the likeliest to be picked by mistake. */
+function isAnnualPlan({ rows }: Sheet): boolean {
+  const cells = rows.slice(0, PLAN_HEADER_SEARCH_ROWS).flat().filter(Boolean).map(tidyCell);
+  const words = cells.map(plainWords);
+  return (
+    PLAN_HEADINGS.every((pattern) => words.some((cell) => pattern.test(cell))) &&
+    !cells.map(headingOf).some(isNameHeading)
+  );
+}
+
 export function readSheets(sheets: Sheet[], fileName?: string): FoundClass[] {
-  const sources = sheets.map((sheet) => ({ name: sheet.name, rows: rowsOf(sheet) }));
+  const listSheets = sheets.filter((sheet) => !isAnnualPlan(sheet));
+  if (listSheets.length < sheets.length && listSheets.every(({ rows }) => rows.length === 0))
+    throw new UserError(
+      t`This looks like an annual plan, not a class list. Import it from a class's Plan tab.`,
+    );
+  const sources = listSheets.map((sheet) => ({ name: sheet.name, rows: rowsOf(sheet) }));
   return checked(findClasses(sources, fileName));
 }
 
@@ -51,8 +70,12 @@ export async function readListFile(
   return readSheets(sheets, name);
 }
 
+// What a messaging app puts before each copied message: "[08.01.2027 10:15] Sender: ".
+const MESSAGE_PREFIX = /^\u200e?\[[^\]\n]{0,20}\d:\d\d[^\]\n]{0,20}\] [^:\n]{1,60}: /gm;
+
 export async function readPastedList(text: string): Promise<FoundClass[]> {
-  return readSheets((await import('@/lib/tables/plainText')).readText(text));
+  const { readText } = await import('@/lib/tables/plainText');
+  return readSheets(readText(text.replace(MESSAGE_PREFIX, '')));
 }
 
 const recognisedClasses = (pages: string[][]): FoundClass[] =>

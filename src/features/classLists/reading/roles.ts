@@ -1,3 +1,4 @@
+import { TOP_GRADE } from '@/features/classes/grades';
 import { ascendingShare, asNumber, isSequence, share } from './cells';
 import type { Column } from './columns';
 import type { Heading, ListTable, Role } from './types';
@@ -11,6 +12,8 @@ const filled = (column: Column): string[] => column.values.filter(Boolean);
 const numbersOf = (column: Column): number[] => filled(column).map((cell) => Number(asNumber(cell)));
 const severalWords = (column: Column): number => share(filled(column), (cell) => /\s/.test(cell));
 const variety = (column: Column): number => new Set(filled(column)).size / filled(column).length;
+const isUpperCaseColumn = (column: Column): boolean =>
+  share(filled(column), (cell) => cell === cell.toUpperCase()) > 0.5;
 const holdsNames = (column: Column): boolean =>
   column.kind === 'names' && share(column.values, Boolean) > 0.5;
 
@@ -35,10 +38,14 @@ function nameColumns(columns: Column[]): Cast {
     !next ||
     (severalWords(main) > 0.9 &&
       !lastName &&
-      (main.values.length >= 2 * ENOUGH_ROWS || severalWords(next) > 0.9));
+      (main.values.length >= ENOUGH_ROWS || severalWords(next) > 0.9));
   if (isWhole) return isSurnameFirst ? { surnameFirst: main } : { fullName: main };
   if (main.heading === 'fullName' && severalWords(main) > 0.9) return { fullName: main };
-  return isSurnameFirst ? { lastName: main, firstName: next } : { firstName: main, lastName: next };
+  // By Turkish convention, the only name in upper case is the surname.
+  const isSurnameByCase = !main.heading && !lastName && isUpperCaseColumn(main) && !isUpperCaseColumn(next);
+  return isSurnameFirst || isSurnameByCase
+    ? { lastName: main, firstName: next }
+    : { firstName: main, lastName: next };
 }
 
 function countsRows(column: Column): boolean {
@@ -84,18 +91,34 @@ function numberColumns(columns: Column[], namesAt: number): Cast & { guessed?: b
     return { counter: first, schoolNo: unsure.find((column) => column !== first) };
   }
   const [only] = unsure;
-  return only && countsRows(only)
+  const startsAtOne = only && numbersOf(only)[0] === 1 && isSequence(only.values);
+  return only && (countsRows(only) || (trailing && startsAtOne))
     ? { counter: only, schoolNo: trailing, guessed: !trailing }
     : { schoolNo: only ?? trailing };
 }
 
+/** Finds adjacent columns without headings that hold a grade and a branch letter. */
+function findGradeAndBranch(columns: Column[]): Column[] {
+  const isGrade = (column: Column): boolean =>
+    variety(column) <= 0.5 && numbersOf(column).every((value) => value >= 1 && value <= TOP_GRADE);
+  const isBranch = (column?: Column): boolean =>
+    column?.kind === 'mixed' && !column.heading && filled(column).every((cell) => /^\p{Lu}$/u.test(cell));
+  const gradeIndex = columns.findIndex(
+    (column, index) => !column.heading && isBranch(columns[index + 1]) && isGrade(column),
+  );
+  return gradeIndex < 0 ? [] : columns.slice(gradeIndex, gradeIndex + 2);
+}
+
 /** What each column holds: by its heading where it has one, and otherwise by its content. */
 export function assignRoles(columns: Column[]): Omit<ListTable, 'rows'> {
+  const gradeAndBranch = findGradeAndBranch(columns);
   const names = nameColumns(columns);
   const namesAt = Math.min(...Object.values(names).map((column) => column?.from ?? Infinity));
-  const { guessed = false, ...numbers } = numberColumns(columns, namesAt);
+  const otherColumns = columns.filter((column) => !gradeAndBranch.includes(column));
+  const { guessed = false, ...numbers } = numberColumns(otherColumns, namesAt);
   const cast = Object.entries({ ...names, ...numbers }) as [Role, Column | undefined][];
   const roles = columns.map((column): Role => {
+    if (gradeAndBranch.includes(column)) return 'className';
     const isClass = column.heading === 'className' || (!column.heading && column.kind === 'classes');
     return cast.find(([, own]) => own === column)?.[0] ?? (isClass ? 'className' : 'other');
   });

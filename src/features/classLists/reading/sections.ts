@@ -1,6 +1,13 @@
 import { isName, plainWords } from './cells';
-import { asFooter, isFurniture, isNumberedRow, isPersonName, isStaffLine } from './furniture';
-import { asHeader, headingOf, isGroupRow, stackHeaders } from './headings';
+import {
+  asFooter,
+  isFurniture,
+  isNumberedRow,
+  isPersonName,
+  isStaffLine,
+  resemblesStudent,
+} from './furniture';
+import { asHeader, headingOf, isGroupRow, isNameHeading, stackHeaders } from './headings';
 import { isClassLabel, parseTitle } from './titles';
 import type { SourceRow, Title } from './types';
 
@@ -18,6 +25,9 @@ const layoutOf = (header: string[] = []): string => header.map(plainWords).join(
 
 const isSameClass = (a: Title | undefined, b: Title): boolean =>
   a?.name === b.name && a.stream === b.stream && a.grade === b.grade;
+
+const hasNameUnderHeading = (cells: string[], header: string[] = []): boolean =>
+  header.some((heading, index) => isNameHeading(headingOf(heading)) && isPersonName(cells[index] ?? ''));
 
 /** Sorts a sheet's rows into titles, headers, footers and rows that may be students. */
 export function splitSections(rows: SourceRow[]): Section[] {
@@ -67,10 +77,17 @@ export function splitSections(rows: SourceRow[]): Section[] {
     const isNumbered = isNumberedRow(row.cells);
     if (!isNumbered && !row.doubt) {
       const text = filled.join(' ');
+      const isInsideList = after === 'header' || (!after && section.numbered > 0);
+      if (isInsideList && resemblesStudent(text)) return takeRow({ ...row, doubt: 'notAStudent' });
       const hasClassColumn = !section.header || section.header.map(headingOf).includes('className');
       const isStudent =
         filled.length > 1 &&
-        (isPersonName(first) || (hasClassColumn && isClassLabel(first) && isPersonName(filled[1] ?? '')));
+        (isPersonName(first) ||
+          (hasClassColumn && isClassLabel(first) && isPersonName(filled[1] ?? '')) ||
+          (after !== 'gap' &&
+            hasNameUnderHeading(row.cells, section.header) &&
+            !isStaffLine(text) &&
+            !first.endsWith(':')));
       const title = isStudent ? undefined : parseTitle(text);
       const isPastFooter = after !== 'header' && section.rows.at(-1)?.footer;
       const isOther =
@@ -82,8 +99,16 @@ export function splitSections(rows: SourceRow[]): Section[] {
     after = undefined;
   }
 
+  /** Directly below a student, one heading word is data: the surname Sıra, or "No" as an answer. */
+  function continuesList(cells: string[]): boolean {
+    const isBelowStudent = !!section.header && section.rows.length > 0 && !after;
+    return isBelowStudent && cells.filter(headingOf).length === 1 && !headingOf(cells.find(Boolean) ?? '');
+  }
+
   rows.forEach((row, index) => {
-    const header = asHeader(row.cells);
+    const candidate = asHeader(row.cells);
+    const isRepeat = candidate && layoutOf(candidate) === layoutOf(section.header);
+    const header = candidate && (isRepeat || !continuesList(candidate)) ? candidate : undefined;
     headerAbove = header && takeHeader(header, rows[index - 1]?.cells);
     if (!header) takeRow(row);
   });

@@ -19,6 +19,17 @@ function splitLoneCell(cells: string[]): string[][] {
   return only && cells.length === 1 ? only.split('\n').map((line) => line.split(/\t+/)) : [cells];
 }
 
+/** A Word table may have one body row, with every number in one cell and every name in the next. */
+function splitMultilineRow(cells: string[]): string[][] {
+  if (!cells.some((cell) => cell.includes('\n'))) return [cells];
+  const columns = cells.map((cell) => cell.trim().split(/\s*\n\s*/));
+  const numbers = columns.find((lines) => lines.length > 1 && lines.every(isNumber));
+  const isAligned = columns.every((lines) => !lines[0] || lines.length === numbers?.length);
+  return numbers && isAligned
+    ? numbers.map((_, index) => columns.map((lines) => lines[index] ?? ''))
+    : [cells];
+}
+
 /** Some browsers copy a student of e-Okul's marks page as two lines. */
 function joinBrokenRows(rows: string[][]): string[][] {
   const filledRows = rows.map((cells) => cells.filter(Boolean)).filter((cells) => cells.length > 0);
@@ -29,7 +40,9 @@ function joinBrokenRows(rows: string[][]): string[][] {
     const [number = '', ...rest] = filledRows[index - 1] ?? [];
     if (isPersonName(cells[0] ?? '') && isNumber(number) && rest.length === 0) return [[number, ...cells]];
     const isOnlyMarks = cells.every((cell) => cell.length === 1 || !hasLetters(cell) || isLink(cell));
-    return isOnlyMarks ? [] : [cells];
+    if (isOnlyMarks) return [];
+    const lacksNumber = isPersonName(cells[0] ?? '') && isLink(cells.at(-1));
+    return [lacksNumber ? ['', ...cells] : cells];
   });
 }
 
@@ -84,5 +97,6 @@ function stackStrips(rows: string[][]): string[][] {
 
 /** A sheet's rows, tidied, with at most one student in each. */
 export function sourceRows(sheet: Sheet): string[][] {
-  return stackStrips(joinBrokenRows(sheet.rows.flatMap(splitLoneCell).map((cells) => cells.map(tidyCell))));
+  const rows = sheet.rows.flatMap(splitLoneCell).flatMap(splitMultilineRow);
+  return stackStrips(joinBrokenRows(rows.map((cells) => cells.map(tidyCell))));
 }

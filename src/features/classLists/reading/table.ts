@@ -1,10 +1,13 @@
+import { range } from '@/lib/collections';
+import { alignRows } from './alignRows';
 import { hasLetters, isName, isNumber, share } from './cells';
-import { cellIn, findColumns } from './columns';
+import { findColumns } from './columns';
 import { isNumberedLine, isNumberedRow, isPersonName } from './furniture';
-import { headingOf, isNameHeading, mentionsParent } from './headings';
+import { headingOf, isNameHeading, isNumberHeading, mentionsParent } from './headings';
 import { linesToColumns } from './lines';
 import { assignRoles } from './roles';
 import type { Section } from './sections';
+import { splitRecords } from './splitRecords';
 import type { Heading, ListTable, Role, SourceRow } from './types';
 
 interface Grid {
@@ -83,6 +86,10 @@ function keepStudents(rows: SourceRow[], roles: Role[], isLines: boolean): Sourc
     if (!hasLetters(name)) {
       const isInList = index >= first - 1 && !isDetached && (!isLines || (index > first && index < last));
       const hasSchoolNo = cellsFor(row, (role) => role === 'schoolNo').some(isNumber);
+      // A row without its number cell has its name in the number column.
+      const hasShiftedName =
+        index > first && !isDetached && cellsFor(row, isNumberHeading).some(isPersonName);
+      if (hasShiftedName) return { ...row, doubt: 'unaligned' };
       return (isInList && hasSchoolNo) || isNumberedRow(row.cells) ? row : [];
     }
     if (hasNumber[index] || row.doubt || !isNumberedList) return row;
@@ -95,32 +102,25 @@ function keepStudents(rows: SourceRow[], roles: Role[], isLines: boolean): Sourc
   });
 }
 
+/** Selects the rows that define the columns. A stray row would add columns, and those could take the headings. */
+function selectTypicalRows(rows: string[][]): string[][] {
+  const named = rows.filter((cells) => cells.some(isPersonName));
+  const numbered = named.filter((cells) => cells.some(isNumber));
+  const candidates = numbered.length >= 0.4 * named.length ? numbered : named;
+  if (candidates.length === 0) return rows;
+
+  const columnCount = Math.max(...candidates.slice(0, 100).map((cells) => cells.length));
+  const denseColumns = range(0, columnCount - 1).filter(
+    (index) => share(candidates, (cells) => cells[index]) >= 0.8,
+  );
+  return candidates.filter((cells) => share(denseColumns, (index) => !cells[index]) <= 0.5);
+}
+
 /** A section's students as a table whose columns have roles. */
 export function toTable(section: Section): ListTable {
-  const { headings, rows, isLines = false } = toGrid(section);
-  const named = rows.map(({ cells }) => cells).filter((cells) => cells.some(isPersonName));
-  const numbered = named.filter((cells) => cells.some(isNumber));
-  // Stray rows must not add columns.
-  const typical = numbered.length >= 0.4 * named.length ? numbered : named;
-  const columns = findColumns(headings, typical.length > 0 ? typical : rows.map(({ cells }) => cells));
+  const { headings, rows, isLines = false } = toGrid(splitRecords(section));
+  const columns = findColumns(headings, selectTypicalRows(rows.map(({ cells }) => cells)));
   const { roles, counterIsGuess } = assignRoles(columns);
-  const nameAt = roles.findIndex(isNameHeading);
-  if (nameAt < 0) return { roles, counterIsGuess, rows: [] };
-
-  const compact = rows.map((row): SourceRow => {
-    const cells = columns.map((column) => cellIn(row.cells, column));
-    const hasName = cells.some((cell, index) => cell && isNameHeading(roles[index]));
-    const [line = '', ...rest] = row.cells.filter(Boolean);
-    // A student typed as one line, or outside the table's columns.
-    const isAdrift =
-      !hasName &&
-      (rest.length === 0 ? isNumberedLine(line) : !cells.some(Boolean) && isNumberedRow(row.cells));
-    if (!isAdrift) return { ...row, cells };
-    return {
-      ...row,
-      cells: roles.map((_, index) => (index === nameAt ? [line, ...rest].join(' ') : '')),
-      doubt: 'unaligned',
-    };
-  });
-  return { roles, counterIsGuess, rows: keepStudents(compact, roles, isLines) };
+  if (!roles.some(isNameHeading)) return { roles, counterIsGuess, rows: [] };
+  return { roles, counterIsGuess, rows: keepStudents(alignRows(rows, columns, roles), roles, isLines) };
 }

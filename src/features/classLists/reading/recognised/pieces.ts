@@ -1,5 +1,5 @@
 import { hasLetters, isGender, isNationalId, isStatus } from '../cells';
-import { asFooter, isFurniture, isNumberedLine } from '../furniture';
+import { asFooter, isFurniture, isNumberedLine, resemblesStudent } from '../furniture';
 import { asHeader, headingOf, mentionsParent } from '../headings';
 import { tidyCell } from '../sourceRows';
 import { parseTitle } from '../titles';
@@ -45,6 +45,8 @@ export function toPieces(blocks: string[]): Piece[] {
   const pieces: Piece[] = [];
   lines.forEach((piece, index) => {
     const last = pieces.at(-1);
+    const isInsideList = last?.kind === 'row' || last?.kind === 'heading';
+    if (isInsideList && resemblesStudent(piece.text)) piece.kind = 'row';
     // A footer's count often comes apart from its label.
     const isCount = last?.kind === 'footer' && !/\d$/.test(last.text) && piece.kind === 'number';
     const startsColumn = [1, 2].every((step) => lines[index + step]?.kind === 'number');

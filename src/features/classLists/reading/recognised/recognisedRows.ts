@@ -1,5 +1,6 @@
 import { ascendingShare, asNumber } from '../cells';
 import { asHeader, headingOf, isNameHeading } from '../headings';
+import { parseTitle } from '../titles';
 import type { FoundClass, SourceRow } from '../types';
 import { cameAsColumns, readByColumns } from './byColumns';
 import { readByRows } from './byRows';
@@ -14,11 +15,22 @@ function withoutLetterhead(pieces: Piece[]): Piece[] {
   return scraps.length > 4 ? pieces : pieces.filter((piece) => !scraps.includes(piece));
 }
 
-/** One photo's strings, which have no positions, as the lines of the page: titles, header, students, footer. */
-export function recognisedRows(blocks: string[]): SourceRow[] {
-  const pieces = withoutLetterhead(toPieces(blocks));
-  const textsOf = (wanted: PieceKind): string[] =>
-    pieces.filter(({ kind }) => kind === wanted).map(({ text }) => text);
+/** Splits a page before each class title that has students above and below it. */
+function splitAtTitles(pieces: Piece[]): Piece[][] {
+  // Between columns, a title's order says nothing of its position.
+  if (cameAsColumns(pieces)) return [pieces];
+  const hasNumber = pieces.map(({ kind }) => kind === 'number' || kind === 'row');
+  const [firstIndex, lastIndex] = [hasNumber.indexOf(true), hasNumber.lastIndexOf(true)];
+  const titleIndexes = pieces.flatMap(({ kind, text }, index) =>
+    index > firstIndex && index < lastIndex && kind === 'furniture' && parseTitle(text)?.name ? index : [],
+  );
+  return [0, ...titleIndexes].map((start, index) => pieces.slice(start, titleIndexes[index]));
+}
+
+/** Orders one list's pieces as the lines of the page: titles, header, students, footer. */
+function orderPieces(pieces: Piece[]): SourceRow[] {
+  const textsOf = (kind: PieceKind): string[] =>
+    pieces.filter((piece) => piece.kind === kind).map(({ text }) => text);
   const header = textsOf('heading').join(' ');
   const headings = asHeader([header])?.map(headingOf) ?? [];
   const isNameFirst =
@@ -32,6 +44,11 @@ export function recognisedRows(blocks: string[]): SourceRow[] {
     ...(cameAsColumns(pieces) ? readByColumns(pieces) : readByRows(pieces, isNameFirst)),
     line(textsOf('footer').join(' ')),
   ];
+}
+
+/** Converts one photo's strings, which have no positions, to rows. */
+export function recognisedRows(blocks: string[]): SourceRow[] {
+  return splitAtTitles(toPieces(blocks)).map(withoutLetterhead).flatMap(orderPieces);
 }
 
 /** In a list that ascends by school number, one that is out of order was probably misread. */

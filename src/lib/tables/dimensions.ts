@@ -1,0 +1,67 @@
+// The parsers build a whole file in memory. These scans enforce the row and column limits before they run.
+import { LIMITS } from '@/config/limits';
+import { checkColumnCount, checkRowCount } from './refusals';
+
+// Excel's, Word's, OpenDocument's and HTML's tags for a row, a cell and a paragraph; a formula; then any text.
+const MARKUP_TOKEN =
+  /<(\/?)(?:\w+:)?(?:(tr|row|table-row)|(c|td|th|tc|cell|table-cell)|(p))(?=[\s>])|<f\b[^<]*|>\s*([^<\s])/gi;
+
+/** Returns a function that takes consecutive chunks of one XML or HTML document and throws at a limit. */
+export function createMarkupScanner(): (chunk: string) => void {
+  let filledRowCount = 0;
+  let cellCount = 0;
+  let isRowCounted = false;
+
+  return (chunk) => {
+    for (const [, closingSlash, rowTag, cellTag, paragraphTag, text] of chunk.matchAll(MARKUP_TOKEN)) {
+      if (rowTag || (paragraphTag && cellCount === 0)) {
+        cellCount = 0;
+        isRowCounted = false;
+      } else if (cellTag && !closingSlash) {
+        cellCount += 1;
+      } else if (text) {
+        if (!isRowCounted) filledRowCount += 1;
+        isRowCounted = true;
+        checkRowCount(filledRowCount);
+        checkColumnCount(cellCount);
+      }
+    }
+  };
+}
+
+export function scanDelimitedText(text: string, separator: string): void {
+  const unquoted = text.replace(/"[^"]*"/g, (cell) => (cell === '""' ? '' : 'x'));
+  const filledLine = /[^\s;,|][^\n]*/g;
+  for (let rowCount = 1; filledLine.test(unquoted); rowCount += 1) checkRowCount(rowCount);
+
+  const cell = `[^${separator}\\n]*[${separator}]`;
+  const valuePastLimit = new RegExp(
+    `^(?:${cell}){${LIMITS.fileColumns}}[${separator} ]*[^${separator}\\s]`,
+    'm',
+  );
+  if (valuePastLimit.test(unquoted)) checkColumnCount(LIMITS.fileColumns + 1);
+}
+
+const BIFF_HEADER_BYTES = 4;
+const BIFF_FILE_PASS = 0x2f;
+// LabelSst, Label, Number, RK and MulRk. Each starts with a 16-bit row index and column index.
+const BIFF_VALUE_RECORDS = new Set([0xfd, 0x204, 0x203, 0x27e, 0xbd]);
+
+/** `stream` is the Workbook stream of a binary .xls file. */
+export function scanBiffRecords(stream: ArrayLike<number>): void {
+  const readUint16 = (offset: number): number => (stream[offset] ?? 0) + 256 * (stream[offset + 1] ?? 0);
+  let filledRowCount = 0;
+  let previousRowIndex = -1;
+
+  for (let offset = 0; offset < stream.length; offset += BIFF_HEADER_BYTES + readUint16(offset + 2)) {
+    const recordType = readUint16(offset);
+    // The records after FilePass are encrypted.
+    if (recordType === BIFF_FILE_PASS) return;
+    if (!BIFF_VALUE_RECORDS.has(recordType)) continue;
+    const rowIndex = readUint16(offset + BIFF_HEADER_BYTES);
+    if (rowIndex !== previousRowIndex) filledRowCount += 1;
+    previousRowIndex = rowIndex;
+    checkRowCount(filledRowCount);
+    checkColumnCount(readUint16(offset + BIFF_HEADER_BYTES + 2) + 1);
+  }
+}
