@@ -14,9 +14,10 @@ import {
 const student = (schoolNo, firstName, lastName) => ({ schoolNo, firstName, lastName });
 const asRoll = (students) => students.map((own) => `${own.schoolNo} ${own.firstName}|${own.lastName}`);
 
-async function importInto(page, seed) {
+async function importInto(page, seed, extraStatements = []) {
   await page.goto('/import');
-  for (const [query, params] of seedStatements(seed)) await sql(page, query, params);
+  await expect(button(page, 'Paste text')).toBeVisible();
+  for (const [query, params] of [...seedStatements(seed), ...extraStatements]) await sql(page, query, params);
   await page.goto('/import?classId=class');
 }
 
@@ -106,6 +107,23 @@ test('red rows and questions hold Confirm back until they are settled', async ({
     '41 Efe|Ak',
   ]);
   expect(await sql(page, 'select studentId from Note')).toEqual([['class-student-0']]);
+});
+
+test("an import's newcomer, leaver and corrected name reach the class's other subject", async ({ page }) => {
+  const students = [student('15', 'Ali', 'Kaya'), student('40', 'Ece', 'Tan'), student('41', 'Efe', 'Ak')];
+  await importInto(page, { students }, [
+    ...seedStatements({ id: 'maths', subject: 'Maths', students }),
+    [`update Student set personId = schoolNo`],
+  ]);
+  await pasteList(page, '15 Ali Can Kaya\n41 Efe Ak\n52 Naz Er');
+  await control(page, 'checkbox', 'Ece Tan').click();
+  await confirmList(page);
+
+  await expect(control(dialog(page), 'checkbox', '7-A Maths')).toBeChecked();
+  await tap(dialog(page), 'Apply');
+  await expect
+    .poll(() => rollOf(page, 'maths'))
+    .toEqual(['15 Ali Can|Kaya', '40 Ece|Tan (left)', '41 Efe|Ak', '52 Naz|Er']);
 });
 
 test('a list without a title asks for a name, and its columns can be corrected', async ({ page }) => {

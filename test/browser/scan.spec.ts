@@ -22,7 +22,18 @@ test.use({
 });
 test.afterAll(() => rmSync(view, { force: true }));
 
-const holdUp = async (browser, html) => writeFileSync(view, await photoOf(browser, html));
+const setCameraImage = async (browser, html) => writeFileSync(view, await photoOf(browser, html));
+
+// In a browser, expo-camera reports that it is ready before the first frame has arrived.
+const waitForCameraFrame = (page) =>
+  page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+
+async function takePhoto(page) {
+  await waitForCameraFrame(page);
+  await tap(page, 'Take photo');
+}
 
 test('acceptance 5: a scanned list of 10 gives 10 editable rows and 10 students', async ({
   page,
@@ -30,10 +41,10 @@ test('acceptance 5: a scanned list of 10 gives 10 editable rows and 10 students'
   context,
 }) => {
   const [listed] = schoolClasses(1, 10);
-  await holdUp(browser, schoolListHtml([listed]));
+  await setCameraImage(browser, schoolListHtml([listed]));
   await context.grantPermissions(['camera']);
   await page.goto(`/scan?classId=${await createClass(page)}`);
-  await tap(page, 'Take photo');
+  await takePhoto(page);
   await tap(page, 'Continue');
 
   await expect(figure(page, 'New', 10)).toBeVisible();
@@ -51,25 +62,25 @@ test('a blank page suggests better light, and a second page adds its students', 
   context,
 }) => {
   const printed = (lines) => `<body style="font: 14pt/2 sans-serif">${lines.join('<br>')}`;
-  await holdUp(browser, '');
+  await setCameraImage(browser, '');
   await context.grantPermissions(['camera']);
   await page.goto('/scan');
-  await expect(button(page, 'Take photo')).toBeEnabled();
-  const first = await photoOf(browser, printed(['7-A Sınıf Listesi', '12 Berk Kaya', '30 Ece Tan']));
+  await waitForCameraFrame(page);
+  const first = await photoOf(browser, printed(['6/B Sınıf Listesi', '12 Berk Kaya', '30 Ece Tan']));
   rmSync(view);
   writeFileSync(view, first);
-  await tap(page, 'Take photo');
+  await takePhoto(page);
   await expect(text(page, 'No text was found. Try better light, and keep the page flat.')).toBeVisible();
 
-  await tap(page, 'Take photo');
+  await takePhoto(page);
   await expect(text(page, 'Page 1 · 2 students')).toBeVisible();
-  await holdUp(browser, printed(['44 Can Demir', '58 Naz Erdem']));
+  await setCameraImage(browser, printed(['44 Can Demir', '58 Naz Erdem']));
   await tap(page, 'Add another page');
-  await tap(page, 'Take photo');
+  await takePhoto(page);
   await expect(text(page, 'Page 2 · 2 students')).toBeVisible();
   await tap(page, 'Continue');
   await expect(figure(page, 'New', 4)).toBeVisible();
-  await expect(field(page, 'Class name')).toHaveValue('7-A');
+  await expect(field(page, 'Class name')).toHaveValue('6-B');
 });
 
 test('acceptance 12: with the camera denied, the app explains and manual entry still works', async ({
@@ -80,5 +91,8 @@ test('acceptance 12: with the camera denied, the app explains and manual entry s
   await expect(button(page, 'Open system settings')).toBeVisible();
 
   await tap(page, 'Enter by hand');
-  await expect(page).toHaveURL(/students/);
+  await tap(page, 'Add student');
+  await field(page, 'First name').fill('Işıl');
+  await tap(page, 'Save');
+  await expect(text(page, 'Işıl')).toBeVisible();
 });

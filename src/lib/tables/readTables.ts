@@ -62,6 +62,8 @@ export async function readTables(bytes: Uint8Array, options: ReadOptions = {}): 
     return sheets;
   } catch (error) {
     if (error instanceof UserError) throw error;
-    throw /password-protected/.test(String(error)) ? passwordProtected() : damaged();
+    const refusal = /password-protected/.test(String(error)) ? passwordProtected() : damaged();
+    refusal.cause = error;
+    throw refusal;
   }
 }

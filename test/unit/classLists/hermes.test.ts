@@ -1,3 +1,7 @@
+/**
+ * Resolves the builds of the libraries that Metro bundles for a phone, not their Node builds.
+ * @jest-environment-options {"customExportConditions": ["react-native"]}
+ */
 import expected from '../../fixtures/classLists/expected.json';
 import { withoutMissingGlobals } from '../../support/hermes';
 import { setUpPdfPage } from './support/pdfPage';

@@ -18,6 +18,11 @@ const mutationsArbitrary = fc.array(
   { minLength: 1, maxLength: 4 },
 );
 
+// SheetJS logs every record that it does not recognise.
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
 function applyMutation(source, { kind, position, bytes }) {
   const offset = position % (source.length + 1);
   const head = source.subarray(0, offset);

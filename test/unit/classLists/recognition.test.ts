@@ -99,6 +99,16 @@ test('a misread number without a counter is not taken for a class title', () => 
   ]);
 });
 
+test('a missed counter cell and a missed surname do not cancel out', () => {
+  const [rows] = readPages([
+    '2\n3\n4\n5',
+    '12\n45\n101\n230\n412',
+    'Ali\nCan\nEce\nEfe\nNur',
+    'Kaya\nSu\nEr\nAk',
+  ]);
+  expect(rows.filter((row) => !row.endsWith('(red)'))).toEqual([]);
+});
+
 test('two titled lists on one page are two classes', () => {
   const classes = readRecognisedList([['7-A Sınıfı', '12 Ali Kaya\n15 Elif Tan', '7-B Sınıfı', '18 Can Su']]);
   expect(classes.map(({ name, rows }) => [name, rows.length])).toEqual([

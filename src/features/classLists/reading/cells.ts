@@ -28,8 +28,9 @@ export const isNationalId = (cell: string): boolean => /^[\d*]{11}$/.test(cell);
 
 export const hasLetters = (cell: string): boolean => /\p{L}/u.test(cell);
 
+/** A name may be followed by a remark in parentheses. */
 export function isName(cell: string): boolean {
-  return /^\p{L}[\p{L}\p{M}.,'’\s-]+$/u.test(cell) && cell.split(/\s+/).length <= 7;
+  return /^\p{L}[\p{L}\p{M}.,'’\s-]+(\([^()]*\))?$/u.test(cell) && cell.split(/\s+/).length <= 7;
 }
 
 export const isGender = (cell: string): boolean =>

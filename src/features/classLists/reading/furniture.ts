@@ -1,5 +1,5 @@
 // What stands around a list without being part of it: letterheads, staff, dates, counts.
-import { isName, isNumber, plainWords } from './cells';
+import { isGender, isName, isNumber, isRemark, plainWords } from './cells';
 
 const MONTH = 'ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik';
 const LETTERHEAD = new RegExp(
@@ -52,11 +52,9 @@ export function isNumberedRow(cells: string[]): boolean {
   const [first = ''] = filled;
   if (isNumberedLine(first)) return true;
   const isLabel = first.endsWith(':') || COUNTS.test(plainWords(filled.slice(0, 2).join(' ')));
-  return (
-    filled.some(isNumber) &&
-    filled.some(isPersonName) &&
-    (!isLabel || (filled.filter(isNumber).length === 1 && /^(kiz|erkek)$/.test(plainWords(first))))
-  );
+  const hasName = filled.some((cell) => isPersonName(cell) && !isGender(cell) && !isRemark(cell));
+  // "Erkek | 12" starts a footer of counts, but also a row whose first column is the gender.
+  return filled.some(isNumber) && hasName && (!isLabel || isGender(first));
 }
 
 /** A footer of counts, with the class's total if it gives one. */

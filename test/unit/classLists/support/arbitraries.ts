@@ -3,7 +3,7 @@ import fc from 'fast-check';
 const GIVEN_NAMES = 'Ada Ali Buğra Çağrı Ece Eylül Işıl İpek Kâmil Nisan Nur Öykü Su Şule Ümit Veli'.split(
   ' ',
 );
-const SURNAMES = 'Ak Başkan Çizimci Erkek Erkekörnek Irakörnek İmgeli Kızılörnek Öz Şablon Üretik'.split(' ');
+const SURNAMES = 'Ak Başkan Çizimci Erkekörnek Irakörnek İmgeli Kızılörnek Öz Şablon Üretik'.split(' ');
 
 const student = fc.record({
   number: fc.integer({ min: 1, max: 9999 }),
@@ -12,7 +12,7 @@ const student = fc.record({
   gender: fc.constantFrom('Kız', 'Erkek'),
 });
 
-/** A class in school-number order. A third of the students have two given names. */
+/** A class in school-number order. A third of the students have two given names; one has the surname Erkek. */
 export const classArbitrary = fc
   .tuple(
     fc.uniqueArray(student, { minLength: 6, maxLength: 42, selector: ({ number }) => number }),
@@ -28,7 +28,7 @@ export const classArbitrary = fc
         counter: String(index + 1),
         schoolNo: String(number),
         firstName: applyCase(index % 3 === 2 ? givenNames.join(' ') : givenNames[0]),
-        lastName: applyCase(surname),
+        lastName: applyCase(index === 1 ? 'Erkek' : surname),
         gender,
       }));
   });

@@ -113,7 +113,16 @@ function toPanel(runs: Run[], hasFooter: boolean): Panel {
   };
 }
 
+/** Whether a run is the counter followed by the school numbers, which a missed cell kept from being split. */
+function isCounterAndNumbers(run: Run): boolean {
+  const values = textsOf(run).map(Number);
+  const counterLength = Math.ceil(run.length / 2) + 1;
+  const startsAsCounter = values.slice(0, counterLength - 2).every((value) => value <= counterLength);
+  return run.length >= 2 * SHORTEST_COLUMN && startsAsCounter && !isSequence(textsOf(run));
+}
+
 function linesUp({ numbers, names }: Panel): boolean {
+  if (numbers.length === 1 && numbers.some(isCounterAndNumbers)) return false;
   const count = names[0]?.length ?? 0;
   const [counter = []] = numbers.slice(0, -1);
   const hasNumbers = numbers.length > 0 || names[0]?.[0]?.kind === 'row';

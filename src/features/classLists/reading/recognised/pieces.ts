@@ -26,6 +26,25 @@ function kindOf(text: string): PieceKind {
   return !hasLetters(text) || (/\d/.test(text) && text.length <= 4) ? 'number' : 'name';
 }
 
+/** ERKEK is also a surname. Returns the gender words that are not part of a gender column. */
+function findGenderSurnames(lines: Piece[]): Piece[] {
+  const genders = lines.filter(({ text }) => isGender(text));
+  const nameCount = lines.filter(({ kind }) => kind === 'name' || kind === 'row').length;
+  if (genders.length < nameCount / 4) return genders;
+
+  const upperCaseGenders = genders.filter(({ text }) => text === text.toUpperCase());
+  if (upperCaseGenders.length > 0 && upperCaseGenders.length < genders.length) return upperCaseGenders;
+
+  const runs: Piece[][] = [[]];
+  for (const line of lines) {
+    if (isGender(line.text)) runs.at(-1)?.push(line);
+    else if (runs.at(-1)?.length) runs.push([]);
+  }
+  // By columns, the genders form one long run. By rows, a surname directly precedes its row's gender.
+  const isByColumns = runs.some((run) => run.length > 2);
+  return runs.filter((run) => run.length <= 2).flatMap((run) => (isByColumns ? run : run.slice(0, -1)));
+}
+
 export function toPieces(blocks: string[]): Piece[] {
   const lines = blocks.flatMap((lines, block) =>
     lines
@@ -34,13 +53,7 @@ export function toPieces(blocks: string[]): Piece[] {
       .filter((text) => /[\p{L}\d]/u.test(text))
       .map((text): Piece => ({ text, block, kind: kindOf(text) })),
   );
-  // ERKEK is also a surname. It is a gender only among others that are spelled alike.
-  const genders = lines.filter(({ text }) => isGender(text));
-  const names = lines.filter(({ kind }) => kind === 'name' || kind === 'row');
-  const capitals = genders.filter(({ text }) => text === text.toUpperCase());
-  const surnames =
-    genders.length < names.length / 4 ? genders : capitals.length < genders.length ? capitals : [];
-  surnames.forEach((piece) => (piece.kind = 'name'));
+  for (const piece of findGenderSurnames(lines)) piece.kind = 'name';
 
   const pieces: Piece[] = [];
   lines.forEach((piece, index) => {
