@@ -7,7 +7,7 @@ import { getScale, listScaleHeads, type ScaleHead } from '@/features/scales/repo
 import type { Scale } from '@/features/scales/scale';
 import { type Marks, scoreOf } from '@/features/scales/score';
 import { rangeOf, termOf } from '@/features/schoolYear/calendar';
-import { gridNames } from '@/features/students/gridNames';
+import { getGridNames } from '@/features/students/gridNames';
 import { listStudents } from '@/features/students/repository';
 import { isOnRoll, type Student } from '@/features/students/student';
 import type { Day } from '@/lib/dates';
@@ -82,7 +82,7 @@ export async function loadSheet(
   ]);
   const marksOf = marksByStudent(given);
   const roll = students.filter((student) => isOnRoll(student, round.date));
-  const names = gridNames(roll);
+  const names = getGridNames(roll);
   const rows = roll.map((student) => {
     const marks = marksOf.get(student.id) ?? {};
     return {

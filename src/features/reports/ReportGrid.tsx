@@ -5,7 +5,7 @@ import { HeadCell, NameCell, useGridSizes, ValueCell } from '@/components/grid/c
 import { type ColumnSpan, PinnedGrid } from '@/components/grid/PinnedGrid';
 import { PageBody, PageFrame, PageHeader } from '@/components/Page';
 import { Text } from '@/components/Text';
-import { gridNames } from '@/features/students/gridNames';
+import { getGridNames } from '@/features/students/gridNames';
 import { fullName } from '@/features/students/student';
 import { leftLabel, openProfile } from '@/features/students/StudentLink';
 import { useLayout } from '@/hooks/useLayout';
@@ -48,7 +48,7 @@ export function ReportGrid({
   const { gutter } = useLayout();
   const { minColumnWidth, ...sizes } = useGridSizes();
   const { rowHeight } = sizes;
-  const names = gridNames(rows.map(({ student }) => student));
+  const names = getGridNames(rows.map(({ student }) => student));
 
   const renderCells = useCallback(
     (row: SummaryRow, { first, end, width }: ColumnSpan) =>
