@@ -46,7 +46,7 @@ test('acceptance 8: a week marked reached shows with its date after reopening', 
 });
 
 test('a ministry workbook is imported, copied, followed through the year and shifted', async ({ page }) => {
-  await createClass(page, '7-B');
+  await createClass(page, '6-B');
   await openPlan(page);
   await pickPlanFile(page);
   await expect(button(page, 'Sheet: 7. SINIF')).toBeVisible();
@@ -56,6 +56,11 @@ test('a ministry workbook is imported, copied, followed through the year and shi
   await tap(page, 'Import 37 weeks');
   await tap(dialog(page), 'Copy');
   await expect(text(page, 'Plan copied to 1 class')).toBeVisible();
+  const firstCodes = await sql(
+    page,
+    'select name, outcomeCode from PlanWeek join SchoolClass on SchoolClass.id = classId where weekNo = 1 order by 1',
+  );
+  expect(Object.fromEntries(firstCodes)).toEqual({ '6-B': 'FB.6.1.1', '7-A': 'FB.7.1.1' });
 
   await expect(weekCard(page, 12)).toBeInViewport({ ratio: 0.9 });
   await expect(weekCard(page, 12)).toContainText(sampleWeek(7, 12).topic);

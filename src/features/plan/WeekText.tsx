@@ -8,7 +8,7 @@ import { isBlank, type Outcome, type WeekContent } from './plan';
 export function OutcomeText({ outcome, lines }: { outcome: Outcome; lines?: number }): ReactElement {
   return (
     <Text variant="small" color="secondary" numberOfLines={lines} style={layout.shrink}>
-      {!!outcome.outcomeCode && <Text variant="label" color="primary">{`${outcome.outcomeCode} `}</Text>}
+      {!!outcome.outcomeCode && <Text variant="label" color="primary">{`${outcome.outcomeCode}  `}</Text>}
       {outcome.outcomeText}
     </Text>
   );

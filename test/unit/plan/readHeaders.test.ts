@@ -55,6 +55,12 @@ test('collects outcomes from four skill columns under a two-row header', () => {
   expect(pluck(week.outcomes, 'outcomeCode')).toEqual(['T.D.5.1', 'T.O.5.2', 'T.K.5.3', 'T.Y.5.4']);
 });
 
+test('skips a row of dashes between two header rows', () => {
+  expect(pluck(readWeeks('SÜRE|<|KONU', '-|---|', 'AY|HAFTA|', 'EYLÜL|14-18 Eylül|A'), 'topic')).toEqual([
+    'A',
+  ]);
+});
+
 test('continues one plan after a repeated header', () => {
   const drafts = readDrafts('Hafta|Konu', '1|A', 'Hafta|Konu', '2|B');
   expect(drafts.map(({ weeks }) => pluck(weeks, 'topic'))).toEqual([['A', 'B']]);

@@ -68,7 +68,7 @@ export function WeekContentFields({ form: { control } }: { form: WeekForm }): Re
   return (
     <>
       <FormText control={control} name="unit" label={t`Unit`} />
-      <FormText control={control} name="topic" label={t`Topic`} />
+      <FormText control={control} name="topic" label={t`Topic`} multiline />
       {fields.map(({ id }, index) => {
         const number = index + 1;
         return (

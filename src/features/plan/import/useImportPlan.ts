@@ -17,16 +17,20 @@ function buildRows(classId: string, draft: PlanDraft, calendar: Calendar): PlanR
   return finalWeeks(previewWeeks(draft, calendar)).flatMap((week) => rowsOfWeek(classId, week));
 }
 
-async function pickTargets(targets: CopyTarget[], selected: PlanDraft): Promise<CopyTarget[]> {
+async function pickTargets(
+  targets: CopyTarget[],
+  selected: PlanDraft,
+  importSummary: string,
+): Promise<CopyTarget[]> {
   const suggested = targets.filter((target) => target.isSuggested);
   if (suggested.length === 0) return [];
 
   const usesOtherSheets = targets.some(({ draft }) => draft !== selected);
   const classIds = await pickMany({
-    title: t`Copy to other classes`,
+    title: importSummary,
     message: usesOtherSheets
-      ? t`Each class gets the sheet named under it and keeps its own reached marks.`
-      : t`Each class gets this plan and keeps its own reached marks.`,
+      ? t`Copy the plan to other classes too? Each gets the sheet named under it.`
+      : t`Copy the plan to other classes too?`,
     icon: 'copy',
     action: t`Copy`,
     options: targets.map(({ schoolClass, draft }) => ({
@@ -51,15 +55,16 @@ export function useImportPlan(source: SchoolClass): (selection: ImportSelection)
     const question = { title: t`Replace the plan?`, action: t`Replace` };
     if (!(await changePlan((storedRows) => carryOver(storedRows, rows), question))) return false;
     const count = new Set(rows.map((row) => row.weekNo)).size;
-    toast(plural(count, { one: '# week imported', other: '# weeks imported' }));
+    const summary = plural(count, { one: '# week imported', other: '# weeks imported' });
 
     const classes = await database.read((db) => listClasses(db, source.schoolYear));
-    const targets = await pickTargets(listCopyTargets(source, classes, selection), selected);
+    const targets = await pickTargets(listCopyTargets(source, classes, selection), selected, summary);
     const copies = targets.map(({ schoolClass: { id }, draft }) => ({
       classId: id,
       rows: buildRows(id, draft, calendar),
     }));
     if (copies.length > 0) await saveCopies(copies);
+    else toast(summary);
     return true;
   };
 }

@@ -22,6 +22,7 @@ export interface Table {
 }
 
 const MOST_WORDS_IN_A_DATE = 6;
+const SEPARATOR = /^[–—=_-]+$/;
 
 const hasCodedOutcome = (line: Line): boolean => line.code !== '' || line.outcomes.some(hasCode);
 const textsOf = (row: Cell[] = []): string[] => ownCells(row).map(({ text }) => text);
@@ -103,7 +104,7 @@ const titleOf = (row: Cell[]): string => tidyLine(textsOf(row).join(' ').slice(0
 
 /** A sheet's tables: each runs from a header to the next one. */
 export function findTables(sheet: Sheet): Table[] {
-  const rows = cellsOf(sheet).filter((row) => ownCells(row).length > 0);
+  const rows = cellsOf(sheet).filter((row) => !textsOf(row).every((text) => SEPARATOR.test(text)));
   const headers: (Header & { top: number })[] = [];
   for (let top = 0; top < rows.length; top += 1) {
     const header = headerAt(rows, top);

@@ -113,7 +113,7 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
           <Button label={t`Today`} kind="neutral" onPress={showToday} />
           <Button label={t`Notebook`} icon="book-open" onPress={() => router.push(`${path}/notebook`)} grow />
           <IconButton
-            icon="sliders"
+            icon="edit"
             label={t`Edit plan`}
             color="primary"
             onPress={() => router.push(`${path}/plan-editor`)}
