@@ -13,8 +13,8 @@ test("the main job requests only the app's own files and the PDF stand-in", asyn
   context.on('request', (request) => requests.push({ method: request.method(), url: request.url() }));
   page.on('websocket', (socket) => requests.push({ method: 'GET', url: socket.url() }));
 
-  const classId = await createClass(page);
-  await page.goto(`/import?classId=${classId}`);
+  await createClass(page);
+  await tap(page, /^Import/);
   await pickList(page, xlsFile(schoolClasses(1)));
   await confirmList(page);
   await openTab(page, 'Assess');
@@ -22,7 +22,7 @@ test("the main job requests only the app's own files and the PDF stand-in", asyn
   await tap(dialog(page), /^Performance/);
   await tap(page, 'Use this scale');
   await tap(page, 'Apply to all');
-  await tap(dialog(page), /, 20/);
+  await tap(dialog(page), /, 4/);
   await expect(figure(page, 'Class average', 100)).toBeVisible();
   await tap(page, 'Export');
   await skipNames(page);

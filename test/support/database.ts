@@ -1,9 +1,12 @@
 import { Database } from 'node-sqlite3-wasm';
 import { openDatabase } from '@/lib/db/database';
 
-/** Real SQLite in memory. `log` holds every statement; `fail` makes those that it matches throw. */
-export function nodeDriver() {
-  const connection = new Database();
+/**
+ * Real SQLite, in memory unless `filePath` is given.
+ * `log` holds every statement; `fail` makes those that it matches throw.
+ */
+export function nodeDriver(filePath) {
+  const connection = new Database(filePath);
   // As on the phone, where the app must switch them on itself.
   connection.exec('PRAGMA foreign_keys = OFF');
 
@@ -33,7 +36,7 @@ export function nodeDriver() {
   return driver;
 }
 
-export async function testDatabase() {
-  const driver = nodeDriver();
+export async function testDatabase(filePath) {
+  const driver = nodeDriver(filePath);
   return { ...(await openDatabase(driver)), driver };
 }

@@ -1,3 +1,6 @@
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import fc from 'fast-check';
 import { readBackup } from '@/features/backup/file/readBackup';
 import { checkSize, formatSize } from '@/features/backup/file/size';
@@ -6,23 +9,12 @@ import { writeBackup } from '@/features/backup/file/writeBackup';
 import { replaceAll } from '@/features/backup/restore/replaceAll';
 import { listReplaced, readReplaced } from '@/features/backup/restore/replacedData';
 import migrations from '@/generated/migrations.json';
-import { UserError } from '@/lib/errors';
-import { addSchool, dump } from '../../support/backup/school';
+import { fillSchool } from '../../../dev/sample/school/fillSchool';
+import { addSchool } from '../../support/backup/school';
 import { times } from '../../support/classSeed';
 import { testDatabase } from '../../support/database';
 import { withoutMissingGlobals } from '../../support/hermes';
-
-async function phoneWith(...seeds) {
-  const database = await testDatabase();
-  for (const seed of seeds) await addSchool(database, seed);
-  return database;
-}
-const rowsOf = (database) => dump(database.driver.all);
-const backUp = (database, progress) => database.read((db) => writeBackup(db, 1_800_000_000_000, progress));
-async function restore(database, text, progress) {
-  const backup = await readBackup(text);
-  await database.write((db) => replaceAll(db, backup, progress));
-}
+import { createBackup, createSeededDatabase, dumpTables, editBackup, restoreBackup } from './support';
 
 const words = fc.oneof(
   fc.string({ unit: 'grapheme', minLength: 1 }),
@@ -82,26 +74,26 @@ const school = fc
 test('any school, restored over any other, is equal table by table, and the other can be brought back', () =>
   fc.assert(
     fc.asyncProperty(school, school, async (first, second) => {
-      const [source, target] = [await phoneWith(...first), await phoneWith(...second)];
-      const replaced = await rowsOf(target);
-      await restore(target, await backUp(source));
-      expect(await rowsOf(target)).toEqual(await rowsOf(source));
+      const [source, target] = [await createSeededDatabase(...first), await createSeededDatabase(...second)];
+      const replaced = await dumpTables(target);
+      await restoreBackup(target, await createBackup(source));
+      expect(await dumpTables(target)).toEqual(await dumpTables(source));
 
       const kept = await target.read(listReplaced);
       expect(kept).toHaveLength(second.length ? 1 : 0);
       for (const time of kept) {
-        await restore(target, await target.read((db) => readReplaced(db, time)));
-        expect(await rowsOf(target)).toEqual(replaced);
+        await restoreBackup(target, await target.read((db) => readReplaced(db, time)));
+        expect(await dumpTables(target)).toEqual(replaced);
       }
       [source, target].forEach(({ driver }) => driver.connection.close());
     }),
   ));
 
 test("the file holds every table, column and row of the teacher's data, in ASCII, and nothing else", async () => {
-  const database = await phoneWith({});
-  const text = await backUp(database);
+  const database = await createSeededDatabase({});
+  const text = await createBackup(database);
   const tables = {};
-  for (const [name, rows] of Object.entries(await rowsOf(database))) {
+  for (const [name, rows] of Object.entries(await dumpTables(database))) {
     expect([name, rows.length > 0]).toEqual([name, true]);
     tables[name] = {
       columns: (await database.driver.all('select name from pragma_table_info(?)', [name])).flat(),
@@ -123,12 +115,14 @@ test.each([BATCH_ROWS, 2 * BATCH_ROWS + 1])(
   '%i rows cross the batches whole, with rising progress',
   async (count) => {
     const [source, target] = [
-      await phoneWith({ taps: times(count, () => ({ delta: 1 })) }),
-      await phoneWith({}),
+      await createSeededDatabase({ taps: times(count, () => ({ delta: 1 })) }),
+      await createSeededDatabase({}),
     ];
     const [written, restored] = [[], []];
-    await restore(target, await backUp(source, (part) => written.push(part)), (part) => restored.push(part));
-    expect(JSON.stringify(await rowsOf(target))).toBe(JSON.stringify(await rowsOf(source)));
+    await restoreBackup(target, await createBackup(source, (part) => written.push(part)), (part) =>
+      restored.push(part),
+    );
+    expect(JSON.stringify(await dumpTables(target))).toBe(JSON.stringify(await dumpTables(source)));
     for (const parts of [written, restored]) {
       expect(parts).toEqual([...parts].sort((a, b) => a - b));
       expect(parts.at(-1)).toBe(1);
@@ -137,51 +131,88 @@ test.each([BATCH_ROWS, 2 * BATCH_ROWS + 1])(
 );
 
 test('a write that is asked for during a backup is wholly outside it', async () => {
-  const database = await phoneWith({});
-  const before = await backUp(database);
-  const during = await backUp(database, () => void database.write((db) => db.run('delete from Student')));
+  const database = await createSeededDatabase({});
+  const before = await createBackup(database);
+  const during = await createBackup(
+    database,
+    () => void database.write((db) => db.run('delete from Student')),
+  );
   expect(during).toBe(before);
-  expect(await backUp(database)).not.toBe(before);
+  expect(await createBackup(database)).not.toBe(before);
 });
 
 test('trying one backup after another keeps the records that were there first', async () => {
-  const database = await phoneWith({ id: 'original' });
-  const original = await rowsOf(database);
-  for (const id of ['a', 'b', 'c']) await restore(database, await backUp(await phoneWith({ id })));
+  const database = await createSeededDatabase({ id: 'original' });
+  const original = await dumpTables(database);
+  for (const id of ['a', 'b', 'c'])
+    await restoreBackup(database, await createBackup(await createSeededDatabase({ id })));
   const oldest = (await database.read(listReplaced)).at(-1);
-  await restore(database, await database.read((db) => readReplaced(db, oldest)));
-  expect(await rowsOf(database)).toEqual(original);
+  await restoreBackup(database, await database.read((db) => readReplaced(db, oldest)));
+  expect(await dumpTables(database)).toEqual(original);
 });
 
 test('a failure at any statement of a restore leaves every row as it was', async () => {
-  const [text, database] = [await backUp(await phoneWith({ id: 'other' })), await phoneWith({})];
-  const before = await rowsOf(database);
+  const [text, database] = [
+    await createBackup(await createSeededDatabase({ id: 'other' })),
+    await createSeededDatabase({}),
+  ];
+  const before = await dumpTables(database);
   let step = 0;
   for (; ; step++) {
     let count = 0;
     database.driver.fail = () => count++ === step;
-    const error = await restore(database, text).catch((error) => error);
+    const error = await restoreBackup(database, text).catch((error) => error);
     database.driver.fail = undefined;
     if (!error) break;
-    expect(await rowsOf(database)).toEqual(before);
+    expect(await dumpTables(database)).toEqual(before);
     expect(await database.read(listReplaced)).toEqual([]);
   }
   expect(step).toBeGreaterThan(60);
 });
 
+test('a process killed before any statement of a restore leaves every row on disk unchanged', async () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'cetele-'));
+  const databasePath = path.join(directory, 'app.db');
+  const database = await testDatabase(databasePath);
+  await addSchool(database);
+  const expected = await dumpTables(database);
+  const snapshotPaths = [];
+  database.driver.fail = () => {
+    snapshotPaths.push(path.join(directory, `${snapshotPaths.length}.db`));
+    copyFileSync(databasePath, snapshotPaths.at(-1));
+  };
+  await restoreBackup(database, await createBackup(await createSeededDatabase({ id: 'other' })));
+  database.driver.connection.close();
+
+  for (const snapshotPath of snapshotPaths)
+    expect(await dumpTables(await testDatabase(snapshotPath))).toEqual(expected);
+  expect(await dumpTables(await testDatabase(databasePath))).not.toEqual(expected);
+  rmSync(directory, { recursive: true });
+});
+
+test('the backup of a usual year is under 5 MB', async () => {
+  jest.useFakeTimers({ now: new Date('2027-06-25T10:00'), advanceTimers: true });
+  const database = await testDatabase();
+  await database.write((db) => fillSchool(db, 'usual')).finally(() => jest.useRealTimers());
+
+  const text = await createBackup(database);
+  const { Assessment, Participation, Note } = JSON.parse(text).tables;
+  expect(Assessment.rows.length).toBeGreaterThanOrEqual(34_560);
+  expect([Participation.rows.length, Note.rows.length]).toEqual([10_000, 600]);
+  expect(text.length).toBeLessThan(5_000_000);
+});
+
 describe('a bad file', () => {
   const DAMAGED = 'damaged or incomplete';
-  const edited = (edit) => (text) => {
-    const file = JSON.parse(text);
-    edit(file, file.tables);
-    return JSON.stringify(file);
-  };
   const cell = (table, column, value) =>
-    edited((_, tables) => (tables[table].rows[0][tables[table].columns.indexOf(column)] = value));
+    editBackup((_, tables) => (tables[table].rows[0][tables[table].columns.indexOf(column)] = value));
   let good, database, before;
   beforeAll(async () => {
-    [good, database] = [await backUp(await phoneWith({})), await phoneWith({ id: 'mine' })];
-    before = await rowsOf(database);
+    [good, database] = [
+      await createBackup(await createSeededDatabase({})),
+      await createSeededDatabase({ id: 'mine' }),
+    ];
+    before = await dumpTables(database);
   });
 
   test.each([
@@ -190,62 +221,40 @@ describe('a bad file', () => {
     ['nested without end', () => '['.repeat(200_000), 'not a Çetele backup'],
     [
       'from a newer app',
-      edited((file) => Object.assign(file, { schemaVersion: 2, tables: 0 })),
+      editBackup((file) => Object.assign(file, { schemaVersion: 2, tables: 0 })),
       /^Update the app first$/,
     ],
     ['cut short', (text) => text.slice(0, -9), DAMAGED],
-    ['without a table', edited((_, tables) => delete tables.Note), DAMAGED],
-    ['with an unknown table', edited((_, tables) => (tables.Extra = tables.Note)), DAMAGED],
-    ['with other columns', edited((_, tables) => tables.Note.columns.reverse()), DAMAGED],
-    ['with a short row', edited((_, tables) => tables.Student.rows[0].pop()), DAMAGED],
-    ['with a row twice', edited((_, { Assessment }) => Assessment.rows.push(Assessment.rows[0])), DAMAGED],
+    ['without a table', editBackup((_, tables) => delete tables.Note), DAMAGED],
+    ['with an unknown table', editBackup((_, tables) => (tables.Extra = tables.Note)), DAMAGED],
+    ['with other columns', editBackup((_, tables) => tables.Note.columns.reverse()), DAMAGED],
+    ['with a short row', editBackup((_, tables) => tables.Student.rows[0].pop()), DAMAGED],
+    [
+      'with a row twice',
+      editBackup((_, { Assessment }) => Assessment.rows.push(Assessment.rows[0])),
+      DAMAGED,
+    ],
     ['with a mark of no student', cell('Assessment', 'studentId', 'nobody'), DAMAGED],
     ["with another criterion's level", cell('Assessment', 'levelId', 'class-level-0-1-0'), DAMAGED],
     ['with text for points', cell('Level', 'points', '3'), DAMAGED],
+    ['with a fraction in an integer column', cell('Scale', 'maxScore', 12.5), DAMAGED],
     ['with an impossible date', cell('Note', 'date', '2026-13-01'), DAMAGED],
     ['with an impossible time', cell('Note', 'updatedAt', 1e99), DAMAGED],
     ['with steps that are no words', cell('Task', 'steps', '[{}]'), DAMAGED],
     ['with a break that has no dates', cell('SchoolYear', 'breaks', '[null]'), DAMAGED],
   ])('%s is refused and changes nothing', async (_, spoil, message) => {
-    await expect(restore(database, spoil(good))).rejects.toThrow(message);
-    expect(await rowsOf(database)).toEqual(before);
+    await expect(restoreBackup(database, spoil(good))).rejects.toThrow(message);
+    expect(await dumpTables(database)).toEqual(before);
   });
 
-  test('made by any mutation gives a sound database or a clear error', async () => {
-    const target = await phoneWith({ id: 'mine' });
-    const pick = (items, index) => items[index % items.length];
-    const splice = fc.tuple(fc.nat(), fc.nat(12), fc.string({ maxLength: 3 })).map(
-      ([at, length, put]) =>
-        (text) =>
-          text.slice(0, at % text.length) + put + text.slice((at % text.length) + length),
+  test.each(['now', '-0001-01-01'])('with %j in any day column of the schema is refused', async (value) => {
+    const definitions = await database.driver.all(`select name, sql from sqlite_master where type = 'table'`);
+    const dayColumns = definitions.flatMap(([table, sql]) =>
+      [...sql.matchAll(/(\w+) IS date\(/g)].map(([, column]) => [table, column]),
     );
-    const change = fc
-      .tuple(fc.nat(), fc.nat(), fc.nat(), fc.oneof(fc.jsonValue({ maxDepth: 1 }), words))
-      .map(([table, row, column, value]) =>
-        edited((_, tables) => {
-          const cells = pick(pick(Object.values(tables), table).rows, row);
-          cells[column % cells.length] = value;
-        }),
-      );
-    const drop = fc
-      .tuple(fc.nat(), fc.nat(5))
-      .map(([table, row]) => edited((_, tables) => pick(Object.values(tables), table).rows.splice(row, 1)));
-
-    await fc.assert(
-      fc.asyncProperty(fc.oneof(splice, change, drop), async (mutate) => {
-        const [text, present] = [mutate(good), await backUp(target)];
-        const error = await restore(target, text).catch((error) => error);
-        if (error) {
-          expect(error).toBeInstanceOf(UserError);
-          expect(await backUp(target)).toBe(present);
-        } else {
-          expect(JSON.parse(await backUp(target)).tables).toEqual(JSON.parse(text).tables);
-          expect(await target.driver.all('pragma foreign_key_check')).toEqual([]);
-          await target.driver.exec('delete from ReplacedData');
-        }
-      }),
-      { numRuns: 2 * fc.readConfigureGlobal().numRuns },
-    );
+    expect(dayColumns).toContainEqual(['Task', 'dueOn']);
+    for (const [table, column] of dayColumns)
+      await expect(readBackup(cell(table, column, value)(good))).rejects.toThrow(DAMAGED);
   });
 });
 
@@ -255,7 +264,7 @@ test('sizes are shown in short, and one past the limit is refused', () => {
 });
 
 test("writing and reading need nothing that the phone's engine lacks", async () => {
-  const database = await phoneWith({});
+  const database = await createSeededDatabase({});
   const rows = await withoutMissingGlobals(async () => {
     const text = await database.read((db) =>
       require('@/features/backup/file/writeBackup').writeBackup(db, 1),

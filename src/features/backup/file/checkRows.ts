@@ -18,6 +18,10 @@ const JSON_SHAPES = new Map<SQLiteColumn, z.ZodType>([
   [tasks.steps, z.array(z.string())],
 ]);
 
+// The schema's CHECK (x IS date(x)) accepts a negative year, and throws on 'now'.
+const DAY_COLUMN_NAME = /^date$|(Date|On|Start|End)$/;
+const DAY_FORMAT = /^\d{4}-\d\d-\d\d$/;
+
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -27,9 +31,12 @@ export function parseJson(text: string): unknown {
 }
 
 function valueCheck(column: SQLiteColumn): Check<unknown> {
-  if (column.dataType === 'number')
-    return (value) => typeof value === 'number' && Math.abs(value) <= MAX_TIME;
   if (column.dataType === 'boolean') return (value) => value === 0 || value === 1;
+  if (column.getSQLType() === 'integer')
+    return (value) => Number.isInteger(value) && Math.abs(value as number) <= MAX_TIME;
+  if (column.dataType === 'number') return Number.isFinite;
+  if (DAY_COLUMN_NAME.test(column.name))
+    return (value) => typeof value === 'string' && DAY_FORMAT.test(value);
   if (column.dataType !== 'json') return (value) => typeof value === 'string';
   const shape = JSON_SHAPES.get(column) ?? z.json();
   return (value) => typeof value === 'string' && shape.safeParse(parseJson(value)).success;
