@@ -4,10 +4,40 @@ process.env.TZ = 'Europe/Istanbul';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const setupFilesAfterEnv = ['<rootDir>/test/support/setup.ts'];
 
+// Name prefixes of the packages that ship Flow, TypeScript or ES modules.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@exodus/',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'standard-navigation',
+];
+
+// The largest of them that need no Babel plugin.
+const ESBUILD_PACKAGES = [
+  '@shopify/flash-list',
+  'expo-router',
+  'gifted-charts-core',
+  'react-native-(gesture-handler|gifted-charts|reanimated|screens|svg)',
+];
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  // The back button exists only on Android, and the counts are the same on both platforms.
+  testPathIgnorePatterns: platform === 'android' ? [] : ['<rootDir>/test/phone/android/'],
+  transform: {
+    [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(js|tsx?)$`]: [
+      '<rootDir>/test/support/esbuildTransformer.js',
+      { platform },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
   moduleNameMapper,
   setupFilesAfterEnv,
 });

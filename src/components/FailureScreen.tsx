@@ -28,5 +28,13 @@ export function FailureScreen({ title, error, onRetry, onHome }: Props): ReactEl
 
 const styles = StyleSheet.create({
   page: { backgroundColor: colors.page },
-  content: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  // The centred, narrow column clears the notch in both orientations without a safe area provider.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    padding: space.xl,
+  },
 });

@@ -15,6 +15,11 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, State> {
     return { crash: { error } };
   }
 
+  clearCrash = (): void => this.setState({ crash: null });
+
+  // The navigator may be inside this boundary, and it cannot navigate until it is mounted again.
+  returnHome = (): void => this.setState({ crash: null }, goHome);
+
   render(): ReactNode {
     const { crash } = this.state;
     if (!crash) return this.props.children;
@@ -22,8 +27,8 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, State> {
       <FailureScreen
         title={t`This screen ran into a problem`}
         error={crash.error}
-        onRetry={() => this.setState({ crash: null })}
-        onHome={goHome}
+        onRetry={this.clearCrash}
+        onHome={this.returnHome}
       />
     );
   }

@@ -1,9 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Suspense } from 'react';
 import { phoneOutput } from '@/lib/device/output/phone';
+import { createCacheFile } from '../support/cacheFiles';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -12,20 +13,12 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 const JOB = { name: 'Lab.pdf', html: '<p>Işıl</p>', landscape: false };
 const FILE = { name: 'Lab.json', mimeType: 'application/json', content: '{}' };
 
-function cached(...path) {
-  const file = new File(Paths.cache, ...path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  file.create({ overwrite: true });
-  file.write('%PDF');
-  return file;
-}
-
 const lastShared = () => new File(shareAsync.mock.lastCall[0]);
 
 beforeEach(async () => {
   jest.clearAllMocks();
   await phoneOutput.clearTemporaryFiles();
-  printToFileAsync.mockImplementation(async () => ({ uri: cached('Print', 'uuid.pdf').uri }));
+  printToFileAsync.mockImplementation(async () => ({ uri: createCacheFile('Print/uuid.pdf').uri }));
 });
 
 test('bytes are shared as a named file in the cache, with their type', async () => {
@@ -83,9 +76,9 @@ test("clearing deletes exports, picked copies and photos, and leaves the cache's
   await phoneOutput.shareFile(FILE);
   const files = [
     lastShared(),
-    cached('DocumentPicker', 'list.xls'),
-    cached('Camera', 'list.jpg'),
-    cached('Fonts', 'font.ttf'),
+    createCacheFile('DocumentPicker/list.xls'),
+    createCacheFile('Camera/list.jpg'),
+    createCacheFile('Fonts/font.ttf'),
   ];
   await phoneOutput.clearTemporaryFiles();
   expect(files.map((file) => file.exists)).toEqual([false, false, false, true]);
@@ -93,12 +86,12 @@ test("clearing deletes exports, picked copies and photos, and leaves the cache's
 
 test('the preview runs no script and goes to no address', async () => {
   const { Preview } = phoneOutput;
-  render(
+  await renderAsync(
     <Suspense>
       <Preview html={JOB.html} label="Preview" />
     </Suspense>,
   );
-  const { props } = await screen.findByLabelText('Preview', {}, { timeout: 20_000 });
+  const { props } = screen.getByLabelText('Preview');
 
   expect(props).toMatchObject({ source: { html: JOB.html }, javaScriptEnabled: false, textZoom: 100 });
   const loads = ['about:blank', 'https://example.invalid/'].map((url) =>
