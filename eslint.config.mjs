@@ -57,7 +57,28 @@ function barImports(files, folders) {
   };
 }
 
-const NOT_IN_HERMES = 'Hermes lacks this.';
+const NOT_IN_HERMES = 'This API is missing or incomplete on Hermes.';
+const UNSUPPORTED_GLOBALS = [
+  'Blob',
+  'Buffer',
+  'crypto',
+  'document',
+  'DOMParser',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'TextDecoder',
+  'WebAssembly',
+  'Worker',
+];
+const UNSUPPORTED_INTL_APIS = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'src/generated/', 'test-results/']),
@@ -84,14 +105,19 @@ export default defineConfig([
     rules: {
       'no-restricted-globals': [
         'error',
-        ...['Buffer', 'crypto', 'TextDecoder', 'Blob'].map((name) => ({ name, message: NOT_IN_HERMES })),
-        { name: '__DEV__', message: 'The dev entry hands stand-ins in.' },
+        {
+          globals: [
+            ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: NOT_IN_HERMES })),
+            { name: '__DEV__', message: 'The dev entry hands stand-ins in.' },
+          ],
+          checkGlobalObject: true,
+        },
       ],
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'toBuffer', 'toBlob'].map((property) => ({ property, message: NOT_IN_HERMES })),
         ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message: NOT_IN_HERMES })),
-        ...['PluralRules', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+        ...UNSUPPORTED_INTL_APIS.map((property) => ({
           object: 'Intl',
           property,
           message: NOT_IN_HERMES,

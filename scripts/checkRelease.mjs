@@ -2,7 +2,7 @@
 import { execFileSync, execSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { androidFaults, bundleFaults, iosFaults } from './releaseRules.js';
+import { androidFaults, bundleFaults, findSettingFaults, iosFaults } from './releaseRules.js';
 
 const OUTPUT = 'dist';
 
@@ -32,12 +32,16 @@ function libraryManifests() {
 }
 
 function configurationFaults() {
-  const { locales, _internal } = JSON.parse(expo('config --type introspect --json', 'pipe'));
-  const { android, ios } = _internal.modResults;
+  const config = JSON.parse(expo('config --type introspect --json', 'pipe'));
+  const { android, ios } = config._internal.modResults;
   const texts = Object.fromEntries(
-    Object.entries(locales).map(([language, file]) => [language, JSON.parse(read(file)).ios]),
+    Object.entries(config.locales).map(([language, file]) => [language, JSON.parse(read(file)).ios]),
   );
-  return [...androidFaults(android.manifest.manifest, libraryManifests()), ...iosFaults(ios, texts)];
+  return [
+    ...androidFaults(android.manifest.manifest, libraryManifests()),
+    ...iosFaults(ios, texts),
+    ...findSettingFaults({ android, ios }, config.android.package),
+  ];
 }
 
 function exportFaults() {

@@ -76,4 +76,25 @@ function iosFaults({ infoPlist, entitlements = {} }, { en = {}, tr = {} }) {
   ];
 }
 
-module.exports = { androidFaults, bundleFaults, iosFaults };
+/** Checks the native settings that the app's JavaScript depends on, given the introspected `modResults`. */
+function findSettingFaults({ android, ios }, applicationId) {
+  const [activity] = android.manifest.manifest.application[0].activity;
+  const androidSchemes = activity['intent-filter']
+    .flatMap(({ data = [] }) => data)
+    .map(({ $ }) => $['android:scheme']);
+  const iosSchemes = ios.infoPlist.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes);
+  const androidStyle = android.strings.resources.string.find(
+    ({ $ }) => $.name === 'expo_system_ui_user_interface_style',
+  );
+  return [
+    !androidSchemes.includes(applicationId) && `Android lacks the OAuth redirect scheme ${applicationId}.`,
+    !iosSchemes.includes(applicationId) && `iOS lacks the OAuth redirect scheme ${applicationId}.`,
+    activity.$['android:windowSoftInputMode'] !== 'adjustResize' &&
+      'android:windowSoftInputMode must be adjustResize for keyboard avoidance.',
+    androidStyle?._ !== 'light' &&
+      "Android's userInterfaceStyle must be light, which requires expo-system-ui.",
+    ios.infoPlist.UIUserInterfaceStyle !== 'Light' && 'UIUserInterfaceStyle must be Light.',
+  ].filter(Boolean);
+}
+
+module.exports = { androidFaults, bundleFaults, findSettingFaults, iosFaults };

@@ -1,4 +1,3 @@
-// For a long run: RUNS=2000 SEED=7 npx jest test/unit/model --testTimeout 3600000
 import fc from 'fast-check';
 import { testDatabase } from '../../support/database';
 import { backupActions } from './backupActions';

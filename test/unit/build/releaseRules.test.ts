@@ -1,4 +1,4 @@
-import { androidFaults, bundleFaults, iosFaults } from '../../../scripts/releaseRules';
+import { androidFaults, bundleFaults, findSettingFaults, iosFaults } from '../../../scripts/releaseRules';
 
 const permission = (name, more) => ({ $: { 'android:name': `android.permission.${name}`, ...more } });
 const manifest = (more = [], allowBackup = 'false') => ({
@@ -46,4 +46,29 @@ test('a bundle holds nothing from dev/ or test/, and no test login', () => {
     'holds "example.test".',
   ]);
   expect(bundleFaults([], '')).toHaveLength(2);
+});
+
+function buildModResults({ scheme = 'app.id', softInputMode = 'adjustResize', style = 'Light' } = {}) {
+  const activity = {
+    $: { 'android:windowSoftInputMode': softInputMode },
+    'intent-filter': [{}, { data: [{ $: { 'android:scheme': scheme } }] }],
+  };
+  const styleString = { $: { name: 'expo_system_ui_user_interface_style' }, _: style.toLowerCase() };
+  return {
+    android: {
+      manifest: { manifest: { application: [{ activity: [activity] }] } },
+      strings: { resources: { string: [styleString] } },
+    },
+    ios: { infoPlist: { CFBundleURLTypes: [{ CFBundleURLSchemes: [scheme] }], UIUserInterfaceStyle: style } },
+  };
+}
+
+test.each([
+  [{}, []],
+  [{ scheme: 'other' }, [/^Android lacks the OAuth/, /^iOS lacks the OAuth/]],
+  [{ softInputMode: 'adjustPan' }, [/adjustResize/]],
+  [{ style: 'Automatic' }, [/expo-system-ui/, /UIUserInterfaceStyle/]],
+])('the native settings %j give the matching faults', (settings, patterns) => {
+  const expected = patterns.map((pattern) => expect.stringMatching(pattern));
+  expect(findSettingFaults(buildModResults(settings), 'app.id')).toEqual(expected);
 });
