@@ -5,5 +5,5 @@ module.exports = {
   slug: 'cetele-dev',
   version,
   platforms: ['web'],
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: '../src/assets/mark.png' },
 };

@@ -37,14 +37,14 @@ export function PageHeader({ title, subtitle, actions, onBack = goBack }: Header
   return (
     <View style={[styles.column, styles.header, { paddingHorizontal: gutter - 14 }]}>
       <IconButton icon="arrow-left" label={t`Back`} color="text" onPress={onBack} />
-      <View style={layout.fill}>
+      <View style={[layout.fill, !actions && styles.titleWithoutActions]}>
         {!!title && (
           <Text variant="title" role="heading" numberOfLines={2}>
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingVertical: space.xs },
+  titleWithoutActions: { paddingRight: space.md },
   content: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
   footer: {
     paddingVertical: space.sm,

@@ -17,5 +17,5 @@ export const UndoButton = memo(function UndoButton({
     disabled: isEmpty,
     onPress: () => void history.undo(),
   } as const;
-  return compact ? <IconButton {...props} color="primary" /> : <Button {...props} kind="outlined" />;
+  return compact ? <IconButton {...props} color="primary" /> : <Button {...props} kind="outlined" grow />;
 });

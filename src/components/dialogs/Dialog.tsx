@@ -55,7 +55,12 @@ export function Dialog({
         aria-label={title}
         style={[styles.card, { borderColor: tones[tone].border }]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <View style={styles.heading}>
             <IconTile name={icon} tone={tone} round />
             <Text variant={title.length > 60 ? 'strong' : 'section'} role="heading" style={layout.fill}>
@@ -133,6 +138,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  // ScrollView's default flexGrow would stretch the card to its maximum height under Yoga.
+  scrollView: { flexGrow: 0 },
   content: { gap: space.md, padding: space.lg, paddingBottom: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   buttons: { padding: space.lg, paddingTop: space.md },

@@ -12,6 +12,7 @@ import type { Criterion, Level, Scale } from '@/features/scales/scale';
 import { levelOf, meanOf } from '@/features/scales/score';
 import { partLabel } from '@/features/scales/wording';
 import { fullName, type Student } from '@/features/students/student';
+import { numberLabel } from '@/features/students/StudentName';
 import { useLayout } from '@/hooks/useLayout';
 import { formatNumber } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
@@ -63,13 +64,13 @@ function StudentCell({
   return (
     <NameCell
       name={isWide ? fullName(student) : row.shortName}
-      label={[fullName(student), t`score ${score}`, remarks].filter(Boolean).join(', ')}
+      label={[fullName(student), t`score ${score}`, remarks, numberLabel(student)].filter(Boolean).join(', ')}
       onPress={onPress}
     >
       <Text variant="label" color="primary">
         {score}
       </Text>
-      {`  ${dotted(remarks, student.schoolNo && `#${student.schoolNo}`)}`}
+      {`   ${dotted(remarks, numberLabel(student))}`}
     </NameCell>
   );
 }

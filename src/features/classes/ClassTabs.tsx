@@ -20,6 +20,7 @@ function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId:
   const activeYear = useActiveYear().data;
   const { isShort, isWide } = useLayout();
   const isOneLine = isShort && isWide;
+  const inactiveYear = schoolClass?.year.active === false && schoolClass.schoolYear;
 
   const tabs: Tab<string>[] = [
     { value: 'students', label: t`Students`, icon: 'users' },
@@ -40,7 +41,7 @@ function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId:
     <View>
       <PageHeader
         title={schoolClass?.name ?? ''}
-        subtitle={isOneLine ? '' : dotted(schoolClass?.subject, schoolClass?.schoolYear)}
+        subtitle={isOneLine ? '' : dotted(schoolClass?.subject, inactiveYear)}
         actions={
           <>
             {isOneLine && <View style={styles.inline}>{bar}</View>}

@@ -13,6 +13,8 @@ import { type Day, formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import type { Home } from './home';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Props {
   home: Home;
   today: Day;
@@ -36,7 +38,7 @@ export function HomeHeader({ home: { year, years, activeYear }, today, onYear }:
       <BrandMark size={44} />
       <View style={layout.fill}>
         <Text variant="title" role="heading">
-          {dotted(year.name, year.active && periodName(termOf(year, today)))}
+          {dotted(year.name, year.active && periodName(termOf(year, today)).replace(' ', NO_BREAK_SPACE))}
         </Text>
         <Text variant="small" color="secondary">
           {formatDay(today, 'full')}

@@ -74,6 +74,7 @@ function Entry({ record }: { record: ClassRecord }): ReactElement {
             icon="chevron-up"
             disabled={at === 0}
             onPress={() => moveTo(Math.min(at, rows.length) - 1)}
+            grow
           />
           <Button
             label={t`Next student`}

@@ -67,6 +67,7 @@ function Grading({ detail, firstId }: { detail: TaskDetail; firstId: string }): 
             icon="chevron-left"
             disabled={!previous}
             onPress={() => previous && setStudentId(previous.student.id)}
+            grow
           />
           <Button
             label={next ? t`Next student` : t`Done`}
