@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import english from './src/locales/en/native.json';
 
+const APP_NAME = 'Çetele';
 const APPLICATION_ID = 'app.cetele.teacher';
 // The theme's navy. Expo compiles only this file, so it cannot import the theme.
 const NAVY = '#1e3a8a';
@@ -20,7 +21,7 @@ const UNUSED_PERMISSIONS = [
 ];
 
 const config: ExpoConfig = {
-  name: 'Çetele',
+  name: APP_NAME,
   slug: 'cetele',
   version,
   platforms: ['android', 'ios'],
@@ -34,7 +35,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // The default is the Xcode project's name, which loses the Ç. iOS shows this name in its sign-in prompt.
+      CFBundleName: APP_NAME,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

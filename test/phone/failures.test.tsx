@@ -1,4 +1,11 @@
-import { launchApp, pressControl, SIMULATED_CRASH, typeText, waitUntilIdle } from './support/app';
+import {
+  CRASH_TITLE,
+  launchApp,
+  pressControl,
+  SIMULATED_CRASH,
+  typeText,
+  waitUntilIdle,
+} from './support/app';
 import { act, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { WebView } from 'react-native-webview';
@@ -7,7 +14,6 @@ import { databaseFile, selectRows } from './support/nativeSqlite';
 import { buildCellName, buildHref, seedSchool } from './support/school';
 
 const DISK_FULL_MESSAGE = /storage is full/;
-const CRASH_TITLE = 'This screen ran into a problem';
 
 function expectHomeWithRecords() {
   expect(screen.getByLabelText(/^7-A Science, 3 students/)).toBeVisible();

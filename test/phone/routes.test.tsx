@@ -1,7 +1,9 @@
-import { launchApp, pressControl } from './support/app';
+import { CRASH_TITLE, launchApp, pressControl } from './support/app';
 import { screen } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { databaseFile } from './support/nativeSqlite';
 import { routePatterns } from './support/routes';
-import { buildHref, seedSchool } from './support/school';
+import { buildHref, inspectEveryRoute, seedSchool } from './support/school';
 
 const STUDENT = /ŞAHİNOĞLU1X/;
 
@@ -69,6 +71,18 @@ test.each([
 
   expectLoadedScreen();
   expect(screen.getAllByText(content)[0]).toBeVisible();
+});
+
+test('no screen crashes for a class without students or a plan', async () => {
+  await databaseFile.driver.exec('PRAGMA foreign_keys = ON; DELETE FROM Student; DELETE FROM PlanWeek');
+  await launchApp();
+  const crashesByRoute = await inspectEveryRoute(() => screen.queryAllByText(CRASH_TITLE).length);
+  expect(routePatterns.filter((routePattern) => crashesByRoute[routePattern] > 0)).toEqual([]);
+});
+
+test('a Turkish phone starts in Turkish, with plural messages', async () => {
+  await getLocales.withImplementation(() => [{ languageCode: 'tr' }], launchApp);
+  expect(screen.getByLabelText(/3 öğrenci/)).toBeVisible();
 });
 
 test('an unknown link opens Home', async () => {

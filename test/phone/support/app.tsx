@@ -14,6 +14,7 @@ export const TODAY = '2026-11-18';
 export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const LIST_ROW_HEIGHT = 56;
 
+export const CRASH_TITLE = 'This screen ran into a problem';
 export const SIMULATED_CRASH = 'Simulated render error';
 // Any other warning fails the test. Reanimated logs the second because Jest's views have no native tag.
 const EXPECTED_LOGS = [SIMULATED_CRASH, 'animatedRef is not initialized in useScrollOffset'];

@@ -30,6 +30,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `cetele://${path}`,
 }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: () => ({ remove: () => {} }),
