@@ -1,8 +1,6 @@
 import {
   Document,
-  type IContext,
   type ISectionOptions,
-  type IXmlableObject,
   Packer,
   Paragraph,
   Table,
@@ -13,10 +11,11 @@ import {
 } from 'docx';
 import { sum } from '@/lib/collections';
 import { paper, paperSize } from '@/theme/paper';
+import { appendDataRows } from './docxRows';
 import { cellStyleId, styleId, twips, wordStyles } from './docxStyles';
 import { type Box, type Grid, LOOKS, type Page, type Part, type Row } from './page';
 import { printable } from './plainText';
-import { mapInSteps, type OnProgress } from './steps';
+import type { OnProgress } from './steps';
 
 const RULE = { style: 'single', size: paper.rule * 8, color: paper.ruleColor } as const;
 const BORDERS = {
@@ -27,15 +26,6 @@ const BORDERS = {
   insideHorizontal: RULE,
   insideVertical: RULE,
 };
-
-/** Most cells of a sheet are alike. One of these stands for them all, and is converted once. */
-class SharedCell extends TableCell {
-  private converted: IXmlableObject | undefined;
-
-  override prepForXml(context: IContext): IXmlableObject | undefined {
-    return (this.converted ??= super.prepForXml(context));
-  }
-}
 
 function paragraph(text: string, style: string): Paragraph {
   const lines = text ? text.split('\n') : [];
@@ -54,10 +44,11 @@ function fixedTable(widths: number[], rows: TableRow[], isRuled: boolean): Table
   });
 }
 
-function grid({ density, widths, head, rows }: Grid, shared: Map<string, TableCell>): Table {
-  function newCell({ text, look, column, across, down }: Box): TableCell {
+/** Builds a grid's table with its header rows only; `appendDataRows` adds the rest. */
+function buildGridTable({ density, widths, head }: Grid): Table {
+  function buildCell({ text, look, column, across, down }: Box): TableCell {
     const { shade } = LOOKS[look];
-    return new SharedCell({
+    return new TableCell({
       children: [paragraph(text, cellStyleId(density, look))],
       width: { size: sum(widths.slice(column, column + (across ?? 1)).map(twips)), type: 'dxa' },
       verticalAlign: 'center',
@@ -67,22 +58,13 @@ function grid({ density, widths, head, rows }: Grid, shared: Map<string, TableCe
       shading: shade ? { type: 'clear', fill: paper[shade] } : undefined,
     });
   }
-  function sharedCell(box: Box): TableCell {
-    const key = `${density} ${box.look} ${widths[box.column]} ${box.text}`;
-    if (!shared.has(key)) shared.set(key, newCell(box));
-    return shared.get(key) as TableCell;
-  }
-  const row = ({ height, boxes }: Row, isHead: boolean): TableRow =>
+  const buildRow = ({ height, boxes }: Row): TableRow =>
     new TableRow({
-      children: boxes.map(isHead ? newCell : sharedCell),
+      children: boxes.map(buildCell),
       height: { value: twips(height - paper.rule), rule: 'atLeast' },
-      tableHeader: isHead || undefined,
+      tableHeader: true,
     });
-  return fixedTable(
-    widths,
-    [...head.map((titles) => row(titles, true)), ...rows.map((cells) => row(cells, false))],
-    true,
-  );
+  return fixedTable(widths, head.map(buildRow), true);
 }
 
 function signatures(sides: string[][], width: number): Table {
@@ -92,7 +74,7 @@ function signatures(sides: string[][], width: number): Table {
   return fixedTable([width / 2, width / 2], [new TableRow({ children, cantSplit: true })], false);
 }
 
-function section({ landscape, parts }: Page, shared: Map<string, TableCell>): ISectionOptions {
+function section({ landscape, parts }: Page): ISectionOptions {
   function draw(part: Part): Paragraph | Table {
     switch (part.kind) {
       case 'text':
@@ -100,7 +82,7 @@ function section({ landscape, parts }: Page, shared: Map<string, TableCell>): IS
       case 'gap':
         return paragraph('', styleId('gap'));
       case 'grid':
-        return grid(part, shared);
+        return buildGridTable(part);
       case 'signatures':
         return signatures(part.sides, paperSize(landscape).width - 2 * paper.margin);
     }
@@ -124,15 +106,17 @@ function section({ landscape, parts }: Page, shared: Map<string, TableCell>): IS
 }
 
 export async function toDocx(title: string, pages: Page[], onProgress?: OnProgress): Promise<Uint8Array> {
-  const shared = new Map<string, TableCell>();
-  const sections = await mapInSteps(pages, (page) => section(page, shared), onProgress);
   const author = 'Çetele';
   const file = new Document({
     title: printable(title),
     creator: author,
     lastModifiedBy: author,
     styles: wordStyles(),
-    sections,
+    sections: pages.map(section),
   });
-  return new Uint8Array(await Packer.toArrayBuffer(file));
+  const grids = pages
+    .flatMap(({ parts }) => parts)
+    .filter(({ kind }) => kind === 'grid' || kind === 'signatures')
+    .map((part) => (part.kind === 'grid' ? part : null));
+  return appendDataRows(new Uint8Array(await Packer.toArrayBuffer(file)), grids, onProgress);
 }

@@ -1,0 +1,72 @@
+// docx's Packer serialises a whole file in one synchronous call, which blocks the UI for seconds on a term's
+// 30,000 cells. Data rows are therefore written here, one table at a time, into the package that docx built.
+import { escapeUTF8 } from 'entities/escape';
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
+import { sum } from '@/lib/collections';
+import { paper } from '@/theme/paper';
+import { cellStyleId, twips } from './docxStyles';
+import { type Box, type Grid, LOOKS, type Row } from './page';
+import { mapInSteps, type OnProgress } from './steps';
+
+const BODY_PATH = 'word/document.xml';
+
+function serializeRows({ density, widths, rows }: Grid): string {
+  function serializeCell({ text, look, column }: Box): string {
+    const { shade } = LOOKS[look];
+    const shading = shade ? `<w:shd w:val="clear" w:fill="${paper[shade].slice(1)}"/>` : '';
+    const content = escapeUTF8(text).replace(/\n/g, '</w:t><w:br/><w:t xml:space="preserve">');
+    return (
+      `<w:tc><w:tcPr><w:tcW w:type="dxa" w:w="${twips(widths[column] ?? 0)}"/>${shading}` +
+      `<w:vAlign w:val="center"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="${cellStyleId(density, look)}"/></w:pPr>` +
+      `<w:r><w:t xml:space="preserve">${content}</w:t></w:r></w:p></w:tc>`
+    );
+  }
+  const serializeRow = ({ height, boxes }: Row): string =>
+    `<w:tr><w:trPr><w:trHeight w:val="${twips(height - paper.rule)}" w:hRule="atLeast"/></w:trPr>` +
+    `${boxes.map(serializeCell).join('')}</w:tr>`;
+  return rows.map(serializeRow).join('');
+}
+
+function concatBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sum(chunks.map(({ length }) => length)));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns `docx` with the rows of `grids[n]` appended to its nth table. A null entry leaves that table unchanged. */
+export async function appendDataRows(
+  docx: Uint8Array,
+  grids: (Grid | null)[],
+  onProgress?: OnProgress,
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [path, content] of Object.entries(unzipSync(docx))) {
+    if (path.endsWith('/')) continue;
+    const entry = new ZipDeflate(path, { level: 3 });
+    zip.add(entry);
+    if (path !== BODY_PATH) {
+      entry.push(content, true);
+      continue;
+    }
+    // Text is escaped, so the closing tag occurs only at the end of a table.
+    const segments = strFromU8(content).split(/(?=<\/w:tbl>)/);
+    await mapInSteps(
+      [...segments.entries()],
+      ([index, segment]) => {
+        const grid = grids[index];
+        entry.push(strToU8(segment + (grid ? serializeRows(grid) : '')), index === segments.length - 1);
+      },
+      onProgress,
+    );
+  }
+  zip.end();
+  return concatBytes(chunks);
+}
