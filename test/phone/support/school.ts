@@ -28,9 +28,9 @@ export function buildHref(routePattern) {
 }
 
 /** Opens every screen of the running app in turn, and returns the result of `inspectScreen` by route. */
-export async function inspectEveryRoute(inspectScreen) {
+export async function inspectEveryRoute(inspectScreen, patterns = routePatterns) {
   const results = { '/': inspectScreen() };
-  for (const routePattern of routePatterns.filter((pattern) => pattern !== '/')) {
+  for (const routePattern of patterns.filter((pattern) => pattern !== '/')) {
     await navigateTo(buildHref(routePattern));
     results[routePattern] = inspectScreen();
     await act(async () => router.dismissAll());
