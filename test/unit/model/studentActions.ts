@@ -39,6 +39,14 @@ async function addModelStudent({ database, records }, classId, fields) {
   records.students.push({ personKey: id, ...fields, id, classId, leftOn: null });
 }
 
+/** Two students of one class are never the same person. */
+function mergePersons({ students, notes }, sourceKey, targetKey) {
+  const listClassIds = (key) =>
+    students.filter(({ personKey }) => personKey === key).map(({ classId }) => classId);
+  if (listClassIds(sourceKey).some((classId) => listClassIds(targetKey).includes(classId))) return;
+  for (const row of [...students, ...notes]) if (row.personKey === sourceKey) row.personKey = targetKey;
+}
+
 /** The students that a list row may refer to: the same spelling is preferred, then an active student. */
 function findCandidates(students, { firstName, lastName }) {
   const prefer = (items, predicate) => (items.some(predicate) ? items.filter(predicate) : items);
@@ -159,9 +167,7 @@ export const studentActions = {
       student.leftOn ??= date;
       if (!existing) return addModelStudent(context, classId, student);
       existing.leftOn = null;
-      const mergedKey = existing.personKey;
-      for (const row of [...records.students, ...records.notes])
-        if (row.personKey === mergedKey) row.personKey = student.personKey;
+      mergePersons(records, existing.personKey, student.personKey);
     },
   },
   deleteStudent: {
