@@ -27,7 +27,12 @@ export function orEstimate(calendar: Calendar): DatedCalendar {
   };
 }
 
+// One import needs the same calendar's weeks dozens of times.
+const weeksCache = new WeakMap<Calendar, readonly DayRange[]>();
+
 /** The year's teaching weeks, estimated while its calendar has no dates. */
 export function expectedWeeks(calendar: Calendar): DayRange[] {
-  return teachingWeeks(orEstimate(calendar));
+  const weeks = weeksCache.get(calendar) ?? teachingWeeks(orEstimate(calendar));
+  weeksCache.set(calendar, weeks);
+  return [...weeks];
 }

@@ -1,6 +1,6 @@
 import { readPlans, readSheet } from '@/features/plan/reading/readPlans';
 import { range } from '@/lib/collections';
-import { buildSheet, CALENDAR, pluck, readDrafts, readWeeks } from './support';
+import { buildSheet, CALENDAR, pluck, readDrafts, readPreview, readWeeks } from './support';
 
 test.each([
   'HAFTA|ÜNİTE/TEMA|KONU (İÇERİK ÇERÇEVESİ)|ÖĞRENME ÇIKTILARI',
@@ -11,6 +11,7 @@ test.each([
   'Süre|Öğrenme Birimi|Konular|Hedef ve Davranışlar',
   'H\nA\nF\nT\nA|Ü N İ T E|K O N U L A R|K A Z A N I M L A R',
   'WEEK|UNIT / THEME|FUNCTIONS & USEFUL LANGUAGE|LANGUAGE SKILLS AND LEARNING OUTCOMES',
+  'HAFTA / WEEK|ÜNİTE / UNIT|KONU / TOPIC|KAZANIMLAR / OBJECTIVES',
   'Date range|Unit|Topic|Outcome text',
 ])('recognises the header %j', (header) => {
   expect(readWeeks(header, '14-18 Eylül|Gökyüzü|Güneş|FB.5.1.1. Güneşi tanır.')).toEqual([
@@ -46,6 +47,11 @@ test('reads a combined unit and topic column as the topic', () => {
   expect(readWeeks('Hafta|Modül-Üniteler-Konular', '1|Ağlar')[0]).toMatchObject({ unit: '', topic: 'Ağlar' });
 });
 
+test('takes the topic from the outcome cell when there is no topic column', () => {
+  const [week] = readWeeks('HAFTA|KONU VE KAZANIMLAR', '1|Doğal Sayılar\nM.5.1.1. Okur.');
+  expect(week).toMatchObject({ topic: 'Doğal Sayılar', outcomes: [{ outcomeCode: 'M.5.1.1' }] });
+});
+
 test('collects outcomes from four skill columns under a two-row header', () => {
   const [week] = readWeeks(
     'SÜRE|<|TEMA|METİN|KAZANIMLAR|<|<|<',
@@ -64,6 +70,18 @@ test('skips a row of dashes between two header rows', () => {
 test('continues one plan after a repeated header', () => {
   const drafts = readDrafts('Hafta|Konu', '1|A', 'Hafta|Konu', '2|B');
   expect(drafts.map(({ weeks }) => pluck(weeks, 'topic'))).toEqual([['A', 'B']]);
+});
+
+test.each(['2|Time|Listening', '2|Tarih|Konu tekrarı', '|Tarih|Konu tekrarı'])(
+  'does not take the row %j for a header',
+  (line) => {
+    const weeks = readPreview('Hafta|Ünite|Konu', '1|U|A', line, '3|U|C', '4|U|D');
+    expect(pluck(weeks.slice(-2), 'topic')).toEqual(['C', 'D']);
+  },
+);
+
+test('follows a change of column order in a later table', () => {
+  expect(pluck(readWeeks('Hafta|Konu', '1|A', 'Konu|Hafta', 'B|2'), 'topic')).toEqual(['A', 'B']);
 });
 
 test('starts another plan where the weeks start over', () => {
@@ -89,6 +107,12 @@ test.each([
 test('names the required columns when a file holds no plan', async () => {
   const sheets = [buildSheet(['No|Adı Soyadı', '15|Ada Deniz'])];
   await expect(readPlans(sheets, CALENDAR)).rejects.toThrow('a Week or Date column');
+});
+
+test('names the limit when a sheet has too many tables', () => {
+  expect(() => readDrafts(...range(0, 200).flatMap(() => ['Hafta|Konu', '1|A']))).toThrow(
+    'at most 200 tables',
+  );
 });
 
 test('names the limit when a table has far too many weeks', () => {

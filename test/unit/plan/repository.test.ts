@@ -9,8 +9,8 @@ import {
 } from '@/features/plan/repository';
 import { moveWeeks, shiftedSlots } from '@/features/plan/schedule';
 import { saveYear } from '@/features/schoolYear/repository';
-import { scaleOf, seedStatements } from '../../support/classSeed';
-import { testDatabase } from '../../support/database';
+import { scaleOf } from '../../support/classSeed';
+import { createSeededDatabase } from '../../support/seededDatabase';
 import { buildRows, CALENDAR, pluck, PREVIOUS_CALENDAR, SLOTS } from './support';
 
 const REACHED_ON = '2026-10-01';
@@ -39,14 +39,11 @@ async function setUpPlan(rows = buildRows()) {
 }
 
 beforeEach(async () => {
-  database = await testDatabase();
-  const seeds = [
-    { id: 'class', scales: [scaleOf(1)] },
-    { id: 'other' },
-    { id: 'previous', year: '2025-2026' },
-  ];
-  for (const [sql, params] of seeds.flatMap((seed) => seedStatements({ students: [], ...seed })))
-    await database.driver.run(sql, params);
+  database = await createSeededDatabase(
+    { id: 'class', students: [], scales: [scaleOf(1)] },
+    { id: 'other', students: [] },
+    { id: 'previous', students: [], year: '2025-2026' },
+  );
   for (const calendar of [CALENDAR, PREVIOUS_CALENDAR])
     await database.write((db) => saveYear(db, calendar.name, calendar));
 });

@@ -5,6 +5,7 @@ import type { Calendar } from '@/features/schoolYear/calendar';
 import { useServices } from '@/hooks/useServices';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { describeError } from '@/lib/errors';
+import { waitForPaint } from '@/lib/waitForPaint';
 import type { PlanDraft } from './draft';
 
 export type FileState =
@@ -27,28 +28,29 @@ export function usePlanFile(calendar: Calendar): PlanFile {
 
   const pick = useStableCallback(async () => {
     const attempt = ++attempts.current;
-    const isWanted = (): boolean => attempt === attempts.current;
+    const isCurrentAttempt = (): boolean => attempt === attempts.current;
     try {
       const file = await devices.pickFile(LIMITS.fileBytes);
       if (!file) return;
-      const reach = async (fraction: number): Promise<void> => {
-        if (!isWanted()) throw new Error('Cancelled');
+      const reportProgress = async (fraction: number): Promise<void> => {
+        if (!isCurrentAttempt()) throw new Error('Cancelled');
         setState({ step: 'reading', name: file.name, fraction });
-        await new Promise((resolve) => setTimeout(resolve));
+        await waitForPaint();
       };
 
-      await reach(0.1);
+      await reportProgress(0.1);
       const [{ readTables }, { readPlans }] = await Promise.all([
         import('@/lib/tables/readTables'),
         import('../reading/readPlans'),
       ]);
-      await reach(0.25);
+      await reportProgress(0.25);
       const drafts = await readPlans(await readTables(file.bytes), calendar, (done) =>
-        reach(0.7 + 0.3 * done),
+        reportProgress(0.7 + 0.3 * done),
       );
-      if (isWanted()) setState({ step: 'read', name: file.name, drafts });
+      if (isCurrentAttempt()) setState({ step: 'read', name: file.name, drafts });
     } catch (error) {
-      if (isWanted()) setState({ step: 'waiting', error: describeError(error, t`Couldn't read this file`) });
+      if (isCurrentAttempt())
+        setState({ step: 'waiting', error: describeError(error, t`Couldn't read this file`) });
     }
   });
 

@@ -46,13 +46,21 @@ const HEADS: [RegExp, Head][] = [
   [/^\w+ alani$/, 'maybe unit'],
 ];
 
+function matchHead(text: string): Head | undefined {
+  const words = wordsOf(text);
+  return HEADS.find(([pattern]) => pattern.test(words))?.[1];
+}
+
 function headOf(cellText: string): Head | undefined {
   const text = cellText.replace(/^\d\d?\. ?(sınıf|sinif)\s/i, '');
   const words = /\d/.test(text) ? '' : wordsOf(text);
   if (!words || words.length > 80) return undefined;
   if (isSkillHeading(text)) return 'outcome';
-  const plain = wordsOf(text.replace(/\([^()]*\)/g, ''));
-  return HEADS.find(([pattern]) => pattern.test(plain))?.[1];
+  const plain = text.replace(/\([^()]*\)/g, '');
+  // A bilingual heading, such as "Hafta / Week", has the same role in each part.
+  const [partHead, ...otherHeads] = plain.split(/[/\n]/).map(matchHead);
+  if (otherHeads.length === 0) return partHead;
+  return matchHead(plain) ?? (otherHeads.every((head) => head === partHead) ? partHead : undefined);
 }
 
 export const isTime = (role: Role): boolean => ['week', 'date', 'end date'].includes(role);
@@ -80,6 +88,25 @@ function settle(heads: Head[]): Role[] {
     const role = head.replace('maybe ', '') as Role;
     return head !== role && has(role) ? 'other' : role;
   });
+}
+
+function hasWeekOrDate(row: Cell[], { roles }: Header): boolean {
+  return row.some(({ text, left }) => isTime(roles[left] ?? 'other') && /\d|^[IV]+\b/.test(text));
+}
+
+const LOOKAHEAD_ROW_COUNT = 6;
+
+/**
+ * The header that starts at `rowIndex` below `previous`. A week's row may look like one
+ * ("Tarih", "Konu tekrarı"), so the row must hold no week, and a changed layout must have weeks under it.
+ */
+export function findNextHeader(rows: Cell[][], rowIndex: number, previous: Header): Header | undefined {
+  if (hasWeekOrDate(rows[rowIndex] ?? [], previous)) return undefined;
+  const header = headerAt(rows, rowIndex);
+  if (!header || header.roles.join() === previous.roles.join()) return header;
+  const bodyStart = rowIndex + header.height;
+  const firstRows = rows.slice(bodyStart, bodyStart + LOOKAHEAD_ROW_COUNT);
+  return firstRows.some((row) => hasWeekOrDate(row, header)) ? header : undefined;
 }
 
 /** The header that starts at this row, if one does. Of its rows, the lowest names a column. */

@@ -1,7 +1,7 @@
 import { fold, tidyLine } from '@/lib/text';
 import { type Cell, ownCells } from './cells';
 import { type Header, isContent, isTime, type Role } from './header';
-import { hasCode } from './outcomes';
+import { extractSubheading, hasCode } from './outcomes';
 import { isBreak, isWeekLabel, wordsOf } from './phrases';
 import { monthOf, readWhen, type When, type WrittenDate } from './when';
 
@@ -85,6 +85,7 @@ export function readLine(row: Cell[], header: Header, isDocument: boolean): Line
   if (times.length === 0 && band && /^\d+\. ?hafta/i.test(band.text)) times.push(band);
   const whens = times.map(({ text, role }) => readWhen(text, role === 'week' ? 'week' : 'date'));
   const lineIsBreak = !hasContent && own.some(isPlainBreak);
+  const hasTopicColumn = header.roles.includes('topic');
   const content = (role: Role): string[] => (lineIsBreak ? [] : texts(role));
 
   return {
@@ -94,7 +95,7 @@ export function readLine(row: Cell[], header: Header, isDocument: boolean): Line
     timing: ownCells(times).length > 0 ? 'own' : times.length > 0 ? 'inherited' : 'none',
     month: parseLeadingMonth(texts('month')[0] ?? times[0]?.text ?? ''),
     units: content('unit'),
-    topics: content('topic'),
+    topics: hasTopicColumn ? content('topic') : content('outcome').map(extractSubheading),
     code: content('code').join('\n'),
     outcomes: content('outcome'),
     hasContent,

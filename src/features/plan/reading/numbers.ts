@@ -17,7 +17,7 @@ function getMondayInMonth(schoolYear: string, month: number, weekNumber: number)
 }
 
 /** Teaching-week numbers for entries that count weeks within each month. An occupied week yields to the next. */
-function numberByMonth(entries: Entry[], weeks: DayRange[]): Map<Entry, number[]> {
+function numberByMonth(entries: Entry[], weeks: readonly DayRange[]): Map<Entry, number[]> {
   const schoolYear = yearOfDay(weeks[0]?.start ?? '');
   let weekNo = 0;
   return new Map(
@@ -47,7 +47,7 @@ function findTermRestart(entries: Entry[]): number {
 }
 
 /** Each entry's place among the teaching weeks. Some plans give their breaks numbers too. */
-function teachingNumbers(entries: Entry[], weeks: DayRange[]): Map<Entry, number[]> {
+function teachingNumbers(entries: Entry[], weeks: readonly DayRange[]): Map<Entry, number[]> {
   const taught = entries.filter((entry) => !isBreakEntry(entry));
   const numbers = taught.flatMap((entry) => entry.numbers);
   const highest = Math.max(...numbers);
@@ -74,7 +74,7 @@ function teachingNumbers(entries: Entry[], weeks: DayRange[]): Map<Entry, number
   );
 }
 
-function assignRanges(entries: Entry[], weeks: DayRange[]): Map<Entry, DayRange> {
+function assignRanges(entries: Entry[], weeks: readonly DayRange[]): Map<Entry, DayRange> {
   const ranges = new Map<Entry, DayRange>();
   for (const [entry, [from = 0, to = from]] of teachingNumbers(entries, weeks)) {
     const [first, last] = [weeks[from - 1], weeks[to - 1]];

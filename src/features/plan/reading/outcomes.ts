@@ -92,6 +92,13 @@ function isSubheading(text: string): boolean {
   return words.length <= 5 && !SENTENCE_END.test(text) && !words.some((word) => STARTS_LOWERCASE.test(word));
 }
 
+/** The subheading above a cell's first coded outcome, or an empty string. */
+export function extractSubheading(cell: string): string {
+  const text = cleaned(cell);
+  const leadingText = tidyLine(text.slice(0, codesIn(text)[0]?.index ?? 0).replace(BULLET, ''));
+  return isSubheading(leadingText) ? leadingText : '';
+}
+
 function splitCell(cell: string): Outcome[] {
   const text = cleaned(cell);
   // A code in brackets in mid-line refers to another outcome.

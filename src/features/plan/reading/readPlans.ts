@@ -16,6 +16,8 @@ import { toDraftWeeks } from './weeks';
 const MOST_WEEKS = 3 * LIMITS.planWeeks;
 const MOST_ENTRIES = LIMITS.planWeeks * LIMITS.outcomesPerWeek;
 
+const MAX_TABLES_PER_SHEET = 200;
+
 const SECOND_TERM = /\b(2|ii|ikinci)\.? ?(donem|yariyil)|\bterm 2|\b(second|2nd) term/;
 
 function tooManyWeeks(): UserError {
@@ -91,6 +93,9 @@ function toDraft(table: Table, name: string, classCalendar: Calendar): PlanDraft
 /** The plans on one sheet. Usually there is one. */
 export function readSheet(sheet: Sheet, classCalendar: Calendar): PlanDraft[] {
   const all = findTables(sheet);
+  const limit = MAX_TABLES_PER_SHEET;
+  if (all.length > limit)
+    throw new UserError(t`A sheet can have at most ${limit} tables. Put each plan on a sheet of its own.`);
   const weekly = all.filter((table) => !isOverview(table, classCalendar.name));
   const tables = joinTables(weekly.length > 0 ? weekly : all);
   return tables

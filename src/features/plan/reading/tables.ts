@@ -1,7 +1,7 @@
 import type { Sheet } from '@/lib/tables/sheet';
 import { tidyLine } from '@/lib/text';
 import { type Cell, cellsOf, ownCells, resolveDittoMarks } from './cells';
-import { type Header, headerAt } from './header';
+import { findNextHeader, type Header, headerAt } from './header';
 import { type Line, readLine } from './line';
 import { hasCode } from './outcomes';
 import { isClosing, isJobTitle, isPlanTitle, isUnitHeading, isWeekLabel, wordsOf } from './phrases';
@@ -107,7 +107,8 @@ export function findTables(sheet: Sheet): Table[] {
   const rows = cellsOf(sheet).filter((row) => !textsOf(row).every((text) => SEPARATOR.test(text)));
   const headers: (Header & { top: number })[] = [];
   for (let top = 0; top < rows.length; top += 1) {
-    const header = headerAt(rows, top);
+    const previous = headers.at(-1);
+    const header = previous ? findNextHeader(rows, top, previous) : headerAt(rows, top);
     if (!header) continue;
     headers.push({ ...header, top });
     top += header.height - 1;

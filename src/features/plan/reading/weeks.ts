@@ -35,7 +35,7 @@ function mergeWeekParts({ range: first }: DatedEntry, { range: second }: DatedEn
 }
 
 /** Joins the rows of one week: those that leave its cell blank, repeat it, or hold a part of its dates. */
-function joinRows(entries: DatedEntry[], weeks: DayRange[]): DatedEntry[] {
+function joinRows(entries: DatedEntry[], weeks: readonly DayRange[]): DatedEntry[] {
   const blanks = entries.filter(isUntimed).length;
   const repeats = entries.filter(
     (entry, index) => entry.written && entry.written === entries[index - 1]?.written,
@@ -71,7 +71,11 @@ function joinRows(entries: DatedEntry[], weeks: DayRange[]): DatedEntry[] {
 }
 
 /** "14-25 Eylül" is two weeks where its neighbours leave room for both. Otherwise it is left to be a red row. */
-function rangesOf(entries: DatedEntry[], index: number, weeks: DayRange[]): (DayRange | undefined)[] {
+function rangesOf(
+  entries: DatedEntry[],
+  index: number,
+  weeks: readonly DayRange[],
+): (DayRange | undefined)[] {
   const [above, range, below] = [-1, 0, 1].map((offset) => entries[index + offset]?.range);
   if (!range || daysBetween(range.start, range.end) < 7) return [range];
   const isWhole = weekdayOf(range.start) === 1 && weekdayOf(range.end) === 5;
