@@ -18,7 +18,8 @@ async function importInto(page, seed, extraStatements = []) {
   await page.goto('/import');
   await expect(button(page, 'Paste text')).toBeVisible();
   for (const [query, params] of [...seedStatements(seed), ...extraStatements]) await sql(page, query, params);
-  await page.goto('/import?classId=class');
+  await page.goto('/class/class/students');
+  await tap(page, 'Import list');
 }
 
 test('acceptance 6: an Excel list with an existing number updates that student', async ({ page }) => {

@@ -102,7 +102,7 @@ async function addNewcomers(
   );
   const active = roll.filter((student) => student.active);
   const wasInOrder =
-    active.length > 1 && [...active].sort(bySchoolNo).every((student, index) => student === active[index]);
+    active.length > 0 && [...active].sort(bySchoolNo).every((student, index) => student === active[index]);
   if (wasInOrder && added.length > 0)
     await reorderStudents(db, classId, idsOf([...roll, ...added].sort(bySchoolNo)));
   return added;

@@ -38,6 +38,8 @@ test.each([
   ['the number after the name', ['Ali Kaya 12', 'Elif Nur Tan 150']],
   ['a counter, then the name, then the number', ['1- Ali Kaya 12', '2- Elif Nur Tan 150']],
   ['a line among table rows', ['No\tAdı Soyadı', '12\tAli Kaya', '150 Elif Nur Tan']],
+  ['an address above it', ['19 Mayıs Mahallesi Gül Sokak', '12 Ali Kaya', '150 Elif Nur Tan']],
+  ['numbered groups and a count', ['1. Grup', '12 Ali Kaya', '2. Grup', '150 Elif Nur Tan', '2 kişi']],
   ['both students on one line', ['12 Ali Kaya, 150 Elif Nur Tan']],
   ["a messaging app's prefix", ['[08.01.2027 10:15] Nermin: 12 Ali Kaya', '150 Elif Nur Tan']],
   [
@@ -114,6 +116,12 @@ test('a student who reads like a title is red and does not split the class', asy
   expect(await readRows(['5 Ali Kaya', '9 E Nur Tan', '18 Can Su'])).toEqual([
     ['5|Ali|Kaya', '9|E Nur|Tan (red)', '18|Can|Su'],
   ]);
+});
+
+test('a title that starts with a date is red', async () => {
+  const lines = ['2 Ali Ak', '5 Can Su', '9 Ece Er', '14 Efe Öz', '30 Nur Tan', '41 Ada Kaya'];
+  const [rows] = await readRows(['23 Nisan Korosu', ...lines]);
+  expect(rows.filter((row) => row.endsWith('(red)'))).toEqual(['23|Nisan|Korosu (red)']);
 });
 
 test('both students with one number are red', async () => {

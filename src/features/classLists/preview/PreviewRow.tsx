@@ -21,6 +21,14 @@ interface Props {
   onDrop: () => void;
 }
 
+const MIN_NAME_WIDTH = 88;
+const CHARACTER_WIDTH = 9.5;
+const FIELD_PADDING = 14;
+
+/** Two names that do not fit side by side wrap onto two lines. */
+const estimateFieldWidth = (name: string): number =>
+  Math.max(MIN_NAME_WIDTH, name.length * CHARACTER_WIDTH + FIELD_PADDING);
+
 const withNumber = (person: StudentFields): string => `${person.schoolNo} ${fullName(person)}`.trim();
 
 function describeMatch({ status, student, fields }: Match, isByName: boolean): [string, ColorName] {
@@ -36,8 +44,7 @@ function describeMatch({ status, student, fields }: Match, isByName: boolean): [
 }
 
 export function PreviewRow({ row, position, match, problem, onChange, onDrop }: Props): ReactElement {
-  const { contentWidth, textScale } = useLayout();
-  const isNarrow = contentWidth / textScale < 300;
+  const { textScale } = useLayout();
   const { student, status } = match;
   // Only one of the two has a number, so the name alone joined them.
   const isByName = !!student && !student.schoolNo !== !row.schoolNo;
@@ -58,14 +65,6 @@ export function PreviewRow({ row, position, match, problem, onChange, onDrop }: 
       style={styles.input}
     />
   );
-  const lastName = (
-    <View style={layout.fill}>{field('lastName', t`Last name, row ${position}`, t`Last name`)}</View>
-  );
-  const drop = (
-    <View style={styles.drop}>
-      <IconButton icon="x" label={t`Drop row ${position}`} onPress={onDrop} />
-    </View>
-  );
   const answer = (label: string, isSame: boolean): ReactElement => (
     <Button
       label={label}
@@ -79,16 +78,18 @@ export function PreviewRow({ row, position, match, problem, onChange, onDrop }: 
     <View style={styles.row}>
       <View style={styles.fields}>
         <View style={{ width: 52 * textScale }}>{field('schoolNo', t`Number, row ${position}`, t`No.`)}</View>
-        <View style={layout.fill}>{field('firstName', t`First name, row ${position}`, t`First name`)}</View>
-        {!isNarrow && lastName}
-        {!isNarrow && drop}
-      </View>
-      {isNarrow && (
-        <View style={styles.fields}>
-          {lastName}
-          {drop}
+        <View style={styles.names}>
+          <View style={[styles.name, { flexBasis: estimateFieldWidth(row.firstName) * textScale }]}>
+            {field('firstName', t`First name, row ${position}`, t`First name`)}
+          </View>
+          <View style={[styles.name, { flexBasis: estimateFieldWidth(row.lastName) * textScale }]}>
+            {field('lastName', t`Last name, row ${position}`, t`Last name`)}
+          </View>
         </View>
-      )}
+        <View style={styles.drop}>
+          <IconButton icon="x" label={t`Drop row ${position}`} onPress={onDrop} />
+        </View>
+      </View>
       <Text variant={problem || status === 'unsure' ? 'label' : 'tag'} color={color}>
         {note}
       </Text>
@@ -112,6 +113,8 @@ export function PreviewRow({ row, position, match, problem, onChange, onDrop }: 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: 6 },
   fields: { flexDirection: 'row', gap: space.xs },
+  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   input: { paddingHorizontal: 6 },
   drop: { marginLeft: -space.xs, marginRight: -space.sm },
 });

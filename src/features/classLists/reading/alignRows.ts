@@ -4,17 +4,18 @@ import { isNumberedLine, isNumberedRow, isPersonName } from './furniture';
 import { isNameHeading } from './headings';
 import type { Role, SourceRow } from './types';
 
-const NUMBER_AND_NAME = /^(\d+)\s+(\p{L}\D*)\s(\p{L}+)$/u;
+const NUMBER_AND_NAME = /^(?:(\d+)[.)]?\s+)?(\d+)\s+(\p{L}\D*)\s(\p{L}+)$/u;
 
 /** Distributes a student who was typed as one line over the table's columns. */
 function alignLine(row: SourceRow, line: string, roles: Role[]): SourceRow {
-  const [, schoolNo, firstName, lastName] = NUMBER_AND_NAME.exec(line) ?? [];
-  const isUnambiguous = roles.includes('schoolNo') && !roles.includes('counter');
+  const [, counter, schoolNo, firstName, lastName] = NUMBER_AND_NAME.exec(line) ?? [];
+  const isUnambiguous = roles.includes('schoolNo') && roles.includes('counter') === Boolean(counter);
   if (!schoolNo || !isUnambiguous || roles.includes('surnameFirst')) {
     const nameIndex = roles.findIndex(isNameHeading);
     return { ...row, cells: roles.map((_, index) => (index === nameIndex ? line : '')), doubt: 'unaligned' };
   }
   const values: Partial<Record<Role, string>> = {
+    counter,
     schoolNo,
     firstName,
     lastName,

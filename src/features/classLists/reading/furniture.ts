@@ -3,17 +3,19 @@ import { isGender, isName, isNumber, isRemark, plainWords } from './cells';
 
 const MONTH = 'ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik';
 const LETTERHEAD = new RegExp(
-  `\\b((ilk|orta|ana)?okulu|lisesi|koleji|mudurlugu|valiligi|kaymakamligi|bakanligi)\\b|^t c$|^20\\d\\d 20\\d\\d\\b|^\\d\\d? (${MONTH}) 20\\d\\d\\b`,
+  `\\b((ilk|orta|ana)?okulu|lisesi|koleji|mudurlugu|valiligi|kaymakamligi|bakanligi|mahallesi|caddesi|sokagi|bayrami|kulubu|ekibi)\\b|^t c$|^20\\d\\d 20\\d\\d\\b|^\\d\\d? (${MONTH}) 20\\d\\d\\b`,
 );
 const DATE = /^\d{1,4}([./-])\d\d?\1\d{2,4}\b/;
 // Öğretmen, Müdür and Başkan are also surnames, so only their inflected forms count.
 const STAFF =
   /\b(ogretmeni(n|nin)?|muduru|baskani|(mudur|baskan) (yrd|yard\w*)|rehber ogretmen|hazirlayan|uygundur|imza|teacher|principal)\b|^(ogretmen|mudur)\b/;
 const WORDING =
-  /\b(sinifi?|sube(si)?|liste(si)?|ogrenci\w*|ogretim|egitim|donemi?|dersi?|sayfa|tarihi?|cizelgesi|yoklama|ortalama\w*|raporu?|class|list|school|students?|report|average|page \d+)\b|^(kizlar|erkekler)$/;
+  /\b(sinifi?|sube(si)?|liste(si)?|ogrenci\w*|ogretim|egitim|donemi?|dersi?|sayfa|tarihi?|cizelgesi|yoklama|ortalama\w*|raporu?|class|list|school|students?|report|average|page \d+)\b|^(\d+ )?(kizlar|erkekler|grup|kume|takim|kisi)( \d+)?$/;
 const COUNTS = /^(genel )?(toplam|total)\b|ogrenci sayisi|\bmevcu(t|du) \d|^(kiz|erkek)( sayisi)? \d/;
 
 const SPREADSHEET_ERROR = /^#[#\p{Lu}/0]+[!?]?$/u;
+
+export const startsWithMonth = (text: string): boolean => new RegExp(`^(${MONTH}) `).test(plainWords(text));
 
 export const isStaffLine = (text: string): boolean => STAFF.test(plainWords(text));
 

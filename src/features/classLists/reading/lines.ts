@@ -41,7 +41,7 @@ function parseLine(text: string, hasClassColumn: boolean): Line {
 
   const isMisread = (word: string, index: number): boolean =>
     (index === 0 && word.length <= 3 && isDigits(words[1]) && words.slice(2).some(hasLetters)) ||
-    (/\d/.test(word) && !/\p{L}{3}/u.test(word));
+    (/\d/.test(word) && !/(\p{L}.*){3}/u.test(word));
   const start = words.findIndex((word, index) => hasLetters(word) && !isMisread(word, index));
   const lead = start < 0 ? words : words.slice(0, start);
   return {

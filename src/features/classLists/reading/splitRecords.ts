@@ -19,9 +19,9 @@ const isAscending = (records: string[]): boolean =>
   records.length < 2 || ascendingShare(records.map(getLeadingNumber)) === 1;
 
 /** Returns one line of text per student. A tab separates what were name cells. */
-function findRecords({ cells }: SourceRow): string[] {
+function findRecords({ cells }: SourceRow, isNumberedList: boolean): string[] {
   const filledCells = cells.filter(Boolean);
-  if (filledCells.every(isFullName)) return filledCells;
+  if (!isNumberedList && filledCells.every(isFullName)) return filledCells;
   const line = filledCells
     .map((cell) => cell + (isNumber(cell) ? ' ' : '\t'))
     .join('')
@@ -44,7 +44,7 @@ function areExtraRecordsStudents(recordsByRow: string[][]): boolean {
 export function splitRecords(section: Section): Section {
   const hasHeadedColumns = section.header && section.rows.some(({ cells }) => cells.length > 1);
   if (hasHeadedColumns) return section;
-  const recordsByRow = section.rows.map(findRecords);
+  const recordsByRow = section.rows.map((row) => findRecords(row, section.numbered > 0));
   if (!areExtraRecordsStudents(recordsByRow)) return section;
 
   const columnCount = Math.max(...recordsByRow.map((records) => records.length));

@@ -16,7 +16,6 @@ export interface Line {
 const SAME_LINE = 0.4;
 const SPACE = 0.15;
 const COLUMN_GAP = 0.7;
-const DIGIT = 0.52;
 
 function toCells(texts: PdfText[]): Cell[] {
   const cells: Cell[] = [];
@@ -36,17 +35,6 @@ function toCells(texts: PdfText[]): Cell[] {
   return cells;
 }
 
-/** A spreadsheet prints a number hard against the next cell's text. */
-function splitNumber(cell: Cell, size: number): Cell[] {
-  const [, digits, rest] = /^(\d+) (.+)$/.exec(cell.text) ?? [];
-  if (!digits || !rest) return [cell];
-  const end = cell.left + digits.length * DIGIT * size;
-  return [
-    { text: digits, left: cell.left, right: end },
-    { text: rest, left: Math.min(end + DIGIT * size, cell.right), right: cell.right },
-  ];
-}
-
 /** A page's text as lines of cells, from the top. */
 export function toLines(texts: PdfText[]): Line[] {
   const groups: (Omit<Line, 'cells'> & { texts: PdfText[] })[] = [];
@@ -55,8 +43,5 @@ export function toLines(texts: PdfText[]): Line[] {
     if (last && text.y - last.y <= SAME_LINE * Math.max(text.size, last.size)) last.texts.push(text);
     else groups.push({ y: text.y, size: text.size, texts: [text] });
   }
-  return groups.map(({ y, size, texts: own }) => {
-    const cells = toCells(own);
-    return { y, size, cells: cells.length > 1 ? cells.flatMap((cell) => splitNumber(cell, size)) : cells };
-  });
+  return groups.map((group) => ({ y: group.y, size: group.size, cells: toCells(group.texts) }));
 }
