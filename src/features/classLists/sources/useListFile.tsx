@@ -30,6 +30,13 @@ interface ListFile extends Omit<State, 'pdf'> {
 const afterPaint = (): Promise<void> =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
+/** Evaluates the largest modules (Zod, SheetJS) while the picker is open. */
+async function preloadModules(source: FileSource): Promise<void> {
+  await afterPaint();
+  await import('@/features/students/studentSchema');
+  if (source === 'spreadsheet') await Promise.all([import('xlsx'), import('@/lib/tables/oldOffice')]);
+}
+
 export function useListFile(onRead: (classes: FoundClass[]) => void): ListFile {
   const { devices } = useServices();
   const [{ pdf, ...state }, setState] = useState<State>({});
@@ -41,12 +48,7 @@ export function useListFile(onRead: (classes: FoundClass[]) => void): ListFile {
       setState((now) => (key === latest.current ? { ...now, ...change } : now));
     setState({ pdf: likely === 'pdf' ? { key } : undefined });
     try {
-      const [file] = await Promise.all([
-        devices.pickFile(LIMITS.fileBytes),
-        afterPaint().then(() =>
-          Promise.all([import('../problems'), likely === 'spreadsheet' && import('xlsx')]),
-        ),
-      ]);
+      const [file] = await Promise.all([devices.pickFile(LIMITS.fileBytes), preloadModules(likely)]);
       if (!file) return setState({});
       const classes = await readListFile(file, {
         onProgress: (fraction) => {

@@ -82,7 +82,7 @@ export function splitJoinedCells(lines: Line[]): Line[] {
 
   // Many numbered lines of one cell each are a typed list, not rows whose cells were all joined.
   const typedLineCount = lines.filter((line) => line.cells.length === 1 && startsWithNumber(line)).length;
-  const hasTypedLines = typedLineCount > tableLines.length / 4;
+  const hasTypedLines = typedLineCount > Math.max(2, tableLines.length / 4);
 
   return lines.map((line) => {
     const splitCells = line.cells.flatMap((cell) => splitAtColumnStarts(cell, columnStarts, line.size));
