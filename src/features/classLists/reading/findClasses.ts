@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import { ascendingShare, asNumber, isName, share } from './cells';
+import { ascendingShare, asNumber, isName } from './cells';
 import { isNameHeading } from './headings';
 import { type Section, splitSections } from './sections';
 import { toTable } from './table';

@@ -4,6 +4,7 @@ import { LIMITS } from '@/config/limits';
 import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/lib/errors';
 import type { Sheet } from '@/lib/tables/sheet';
+import { waitForPaint } from '@/lib/waitForPaint';
 import { readListFile } from '../reading/readList';
 import type { FoundClass } from '../reading/types';
 import type { PdfJob } from './PdfReader';
@@ -27,12 +28,9 @@ interface ListFile extends Omit<State, 'pdf'> {
   pdfReader: ReactNode;
 }
 
-const afterPaint = (): Promise<void> =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-
 /** Evaluates the largest modules (Zod, SheetJS) while the picker is open. */
 async function preloadModules(source: FileSource): Promise<void> {
-  await afterPaint();
+  await waitForPaint();
   await import('@/features/students/studentSchema');
   if (source === 'spreadsheet') await Promise.all([import('xlsx'), import('@/lib/tables/oldOffice')]);
 }
@@ -53,7 +51,7 @@ export function useListFile(onRead: (classes: FoundClass[]) => void): ListFile {
       const classes = await readListFile(file, {
         onProgress: (fraction) => {
           update({ progress: { fileName: file.name, fraction } });
-          return afterPaint();
+          return waitForPaint();
         },
         readPdf: (bytes, onProgress) =>
           new Promise<Sheet[]>((resolve, reject) =>
