@@ -7,6 +7,8 @@ declare global {
   interface Window {
     /** Runs SQL on the app's database, from the console or a test. */
     sql: SqlDriver['all'];
+    /** How many of the app's statements are running. Tests wait for 0 before they reload the page. */
+    runningStatementCount: number;
   }
 }
 
@@ -24,6 +26,15 @@ function claimTab(): Promise<boolean> {
   });
 }
 
+async function countWhileRunning<T>(statement: Promise<T>): Promise<T> {
+  window.runningStatementCount++;
+  try {
+    return await statement;
+  } finally {
+    window.runningStatementCount--;
+  }
+}
+
 /** The real SQLite, which a browser lets only one tab open. */
 export async function openBrowserDatabase(): Promise<SqlDriver> {
   isOnlyTab ||= await claimTab();
@@ -32,5 +43,10 @@ export async function openBrowserDatabase(): Promise<SqlDriver> {
   await loadAskedSample(driver);
   offerSample(driver);
   window.sql = (sql, params = []) => driver.all(sql, params);
-  return driver;
+  window.runningStatementCount = 0;
+  return {
+    exec: (script) => countWhileRunning(driver.exec(script)),
+    run: (sql, params) => countWhileRunning(driver.run(sql, params)),
+    all: (sql, params) => countWhileRunning(driver.all(sql, params)),
+  };
 }

@@ -1,11 +1,14 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLayout } from '@/hooks/useLayout';
 import { goBack } from '@/lib/navigation';
 import { colors, PAGE_MAX_WIDTH, space } from '@/theme/tokens';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -29,14 +32,21 @@ interface HeaderProps {
   /** One muted line of context. */
   subtitle?: string;
   actions?: ReactNode;
+  /** Replaces going back a route, for the header's button and for Android's. */
   onBack?: () => void;
 }
 
-export function PageHeader({ title, subtitle, actions, onBack = goBack }: HeaderProps): ReactElement {
+export function PageHeader({ title, subtitle, actions, onBack }: HeaderProps): ReactElement {
   const { gutter } = useLayout();
+  const navigation = useNavigation();
+  useHardwareBack(() => {
+    if (!onBack || !navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
   return (
     <View style={[styles.column, styles.header, { paddingHorizontal: gutter - 14 }]}>
-      <IconButton icon="arrow-left" label={t`Back`} color="text" onPress={onBack} />
+      <IconButton icon="arrow-left" label={t`Back`} color="text" onPress={onBack ?? goBack} />
       <View style={[layout.fill, !actions && styles.titleWithoutActions]}>
         {!!title && (
           <Text variant="title" role="heading" numberOfLines={2}>
@@ -67,13 +77,13 @@ export function PageBody({ scroll = true, footer, children }: BodyProps): ReactE
   return (
     <View style={layout.fill}>
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={[styles.column, styles.content, sides]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.column, layout.fill]}>{children}</View>
       )}

@@ -9,6 +9,7 @@ import {
   openTab,
   tap,
   test,
+  waitForWrites,
 } from './support/app';
 import { confirmList, pickList } from './support/classLists';
 import { shareAs, skipNames } from './support/export';
@@ -54,6 +55,7 @@ test('an e-Okul list is imported, marked with a new rubric, reloaded and exporte
   await fillGrid(page, 'Good');
   await getCell(page, 'ASLI TEMSİLİ', 'Planning').click();
   await expect(getScoreCell(page, 'ASLI TEMSİLİ', 88)).toBeVisible();
+  await waitForWrites(page);
   await page.reload();
   await expect(figure(page, 'Class average', 75.5)).toBeVisible();
 

@@ -4,7 +4,8 @@ import { seedClasses } from './support/export';
 
 test.beforeEach(async ({ page }) => {
   await seedClasses(page, { ...SMALL_CLASS, notes: [{ kind: 'guidance', body: 'A private matter' }] });
-  await page.goto('/class/class/students');
+  await page.goto('/');
+  await tap(page, '7-A Science');
 });
 
 async function openNotes(page) {

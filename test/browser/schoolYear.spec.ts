@@ -75,7 +75,6 @@ test('school year: subject teacher', async ({ page }) => {
       .poll(() => readClassCounts(page, '2026-2027'))
       .toEqual(classNames.map((name) => ({ name, students: 36, weeks: 37, scales: 1, marks: 0 })));
     expect(getTapCount()).toBeLessThanOrEqual(40);
-    console.log('TAPS', getTapCount());
   });
 
   await test.step('term 1: marks, a newcomer, a leaver, a move and the export', async () => {

@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { colors, radius, shadows, space, type Tone, tones } from '@/theme/tokens';
 import { Button } from '../Button';
+import { FormScrollView } from '../FormScrollView';
 import { type IconName, IconTile } from '../Icon';
 import { layout } from '../layout';
 import { TONE_ICONS } from '../Notice';
@@ -34,17 +35,14 @@ export function Dialog({
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const dismiss = useStableCallback(() => {
+  function dismiss(): boolean {
     Keyboard.dismiss();
     onDismiss?.();
     return true;
-  });
+  }
 
-  useEffect(() => {
-    if (process.env.EXPO_OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', dismiss);
-    return () => subscription.remove();
-  }, [dismiss]);
+  useHardwareBack(dismiss);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <View style={[styles.scrim, { paddingTop: top + space.lg, paddingBottom: bottom + space.lg }]}>
@@ -52,13 +50,13 @@ export function Dialog({
       <View
         role="dialog"
         aria-modal
+        onAccessibilityEscape={dismiss}
         aria-label={title}
         style={[styles.card, { borderColor: tones[tone].border }]}
       >
-        <ScrollView
+        <FormScrollView
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
@@ -69,7 +67,7 @@ export function Dialog({
           </View>
           {!!message && <Text color="secondary">{message}</Text>}
           {children}
-        </ScrollView>
+        </FormScrollView>
         <View style={[layout.wrap, styles.buttons]}>{buttons}</View>
       </View>
     </View>
@@ -138,8 +136,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  // ScrollView's default flexGrow would stretch the card to its maximum height under Yoga.
-  scrollView: { flexGrow: 0 },
   content: { gap: space.md, padding: space.lg, paddingBottom: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   buttons: { padding: space.lg, paddingTop: space.md },

@@ -1,7 +1,8 @@
-import { memo, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { Animated, type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors } from '@/theme/tokens';
 import { layout } from '../layout';
 import { type Span, useVisibleSpan } from './useVisibleSpan';
@@ -44,6 +45,25 @@ const Strip = memo(PlainStrip) as typeof PlainStrip;
 
 const MAX_COLUMN_WIDTH = 180;
 
+/** Moves the heads with the columns on the UI thread, so they stay aligned while JavaScript is busy. */
+function useHeadSync(onOffset: (offset: number) => void): {
+  headTransform: { translateX: Animated.AnimatedMultiplication<number> }[];
+  onColumnsScroll: ReturnType<typeof Animated.event>;
+} {
+  const reportOffset = useStableCallback(onOffset);
+  const [sync] = useState(() => {
+    const x = new Animated.Value(0);
+    return {
+      headTransform: [{ translateX: Animated.multiply<number>(x, -1) }],
+      onColumnsScroll: Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }) => reportOffset(nativeEvent.contentOffset.x),
+      }),
+    };
+  });
+  return sync;
+}
+
 /**
  * An edge-to-edge table with pinned heads and first column, drawn only where it is seen.
  * Names and cells share one vertical scroller, so a row can never slip against its name.
@@ -53,7 +73,6 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
   const { corner, renderHeads, renderPinned, renderCells } = props;
   const screen = useLayout();
   const insets = useSafeAreaInsets();
-  const headScroller = useRef<ScrollView>(null);
 
   const viewport = screen.width - insets.left - insets.right - pinnedWidth;
   const width = Math.max(
@@ -75,6 +94,7 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
     spare: 2,
   });
 
+  const { headTransform, onColumnsScroll } = useHeadSync(scrollAcross);
   const columns = useMemo(() => ({ first, end, width }), [first, end, width]);
   const heads = useMemo(() => renderHeads(columns), [renderHeads, columns]);
   const left = first === 0 ? 0 : leadWidth + first * width;
@@ -86,14 +106,13 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
     <View style={styles.grid}>
       <View style={styles.head}>
         <View style={[styles.pinned, { width: pinnedWidth }]}>{corner}</View>
-        <ScrollView
-          ref={headScroller}
-          horizontal
-          scrollEnabled={false}
-          showsHorizontalScrollIndicator={false}
-        >
-          <View style={[styles.across, { width: size.width, paddingLeft: left }]}>{heads}</View>
-        </ScrollView>
+        <View style={styles.headViewport}>
+          <Animated.View
+            style={[styles.across, { width: size.width, paddingLeft: left, transform: headTransform }]}
+          >
+            {heads}
+          </Animated.View>
+        </View>
       </View>
       <ScrollView
         testID="grid-rows"
@@ -114,7 +133,7 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
             />
           ))}
         </View>
-        <ScrollView
+        <Animated.ScrollView
           testID="grid-columns"
           horizontal
           bounces={false}
@@ -122,10 +141,7 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
           style={layout.fill}
           contentContainerStyle={size}
           scrollEventThrottle={1}
-          onScroll={({ nativeEvent: { contentOffset } }) => {
-            headScroller.current?.scrollTo({ x: contentOffset.x, animated: false });
-            scrollAcross(contentOffset.x);
-          }}
+          onScroll={onColumnsScroll}
         >
           {shown.map((row, index) => (
             <Strip
@@ -138,7 +154,7 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
               render={renderCells}
             />
           ))}
-        </ScrollView>
+        </Animated.ScrollView>
       </ScrollView>
     </View>
   );
@@ -153,6 +169,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.wash,
   },
+  headViewport: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   across: { flexDirection: 'row' },
   pinned: { borderRightWidth: 1, borderColor: colors.fieldBorder },
   strip: {

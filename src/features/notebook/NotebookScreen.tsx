@@ -2,24 +2,19 @@ import { t } from '@lingui/core/macro';
 import type { QueryKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { SummaryPanel } from '@/components/figures';
-import { layout } from '@/components/layout';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Table } from '@/components/Table';
 import { type Tab, UnderlineTabs } from '@/components/UnderlineTabs';
 import { UndoButton } from '@/components/UndoButton';
-import { PresenceButtons, presenceLooks } from '@/features/attendance/PresenceButtons';
+import { presenceLooks } from '@/features/attendance/PresenceButtons';
 import { type Presence, setPresence } from '@/features/attendance/repository';
 import { classTitle } from '@/features/classes/classTitle';
 import { useClassId } from '@/features/classes/useClass';
-import { ParticipationCounter } from '@/features/participation/ParticipationCounter';
 import { useParticipationTap } from '@/features/participation/useParticipationTap';
 import { NoStudents } from '@/features/students/NoStudents';
-import { fullName } from '@/features/students/student';
-import { StudentLink } from '@/features/students/StudentLink';
 import { withRows } from '@/features/students/withRows';
 import { useRead } from '@/hooks/useRead';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -29,10 +24,9 @@ import { useUndo } from '@/hooks/useUndo';
 import { useQuickWrite } from '@/hooks/useWrite';
 import { type Day, formatDay } from '@/lib/dates';
 import { type Lesson, type LessonRow, loadLesson } from './lesson';
+import { LessonStudentRow, type NotebookMode } from './LessonStudentRow';
 import { useFairTurn } from './useFairTurn';
 import { WeekPanel } from './WeekPanel';
-
-type Mode = 'participation' | 'attendance';
 
 const keyOf = (row: LessonRow): string => row.student.id;
 
@@ -45,7 +39,7 @@ function Notebook({
   queryKey: QueryKey;
   today: Day;
 }): ReactElement {
-  const [mode, setMode] = useState<Mode>('participation');
+  const [mode, setMode] = useState<NotebookMode>('participation');
   const quickWrite = useQuickWrite();
   const history = useUndo(`${today} ${rows.map(keyOf).join()}`);
   const onTap = useParticipationTap(queryKey, history);
@@ -62,31 +56,11 @@ function Notebook({
   });
 
   const renderRow = useCallback(
-    (row: LessonRow) => (
-      <View style={[layout.tightRow, styles.row]}>
-        <StudentLink
-          student={row.student}
-          detail={
-            row.presence === 'present'
-              ? ''
-              : presenceLooks().find(({ value }) => value === row.presence)?.label
-          }
-        />
-        {mode === 'participation' ? (
-          <ParticipationCounter student={row.student} counts={row.counts} onTap={onTap} />
-        ) : (
-          <PresenceButtons
-            name={fullName(row.student)}
-            presence={row.presence}
-            onChange={(presence) => onPresence(row, presence)}
-          />
-        )}
-      </View>
-    ),
+    (row: LessonRow) => <LessonStudentRow row={row} mode={mode} onTap={onTap} onPresence={onPresence} />,
     [mode, onTap, onPresence],
   );
 
-  const tabs: Tab<Mode>[] = [
+  const tabs: Tab<NotebookMode>[] = [
     { value: 'participation', label: t`Participation`, icon: 'message-circle' },
     { value: 'attendance', label: t`Who is here`, icon: 'user-check' },
   ];
@@ -148,5 +122,3 @@ export function NotebookScreen(): ReactElement {
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: 2 } });

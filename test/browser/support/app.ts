@@ -51,6 +51,9 @@ export async function sql(page, query, params = []) {
   return page.evaluate(([query, params]) => window.sql(query, params), [query, params]);
 }
 
+/** Call before a reload, which would abort a write that has only just started. */
+export const waitForWrites = (page) => page.waitForFunction(() => !window.runningStatementCount);
+
 /** Ends on the new class's Students tab, and gives its id. */
 export async function createClass(page, name = '7-A', subject = 'Science') {
   await page.goto('/class/new');

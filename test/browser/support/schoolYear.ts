@@ -1,10 +1,11 @@
 // The steps of a school year. Each starts and ends on Home.
-import { control, dialog, expect, field, openTab, select, setToday, tap, text } from './app';
+import { control, dialog, expect, field, openTab, select, setToday, tap, text, waitForWrites } from './app';
 import { backUpNow, confirmRestore, connectDrive, createAccount } from './backup';
 import { shareAs, skipNames } from './export';
 import { fillGrid, runScaleAction } from './grid';
 
 export async function reopenOn(page, day) {
+  await waitForWrites(page);
   await setToday(page, day);
   await page.goto('/');
 }
@@ -15,10 +16,12 @@ export async function openClass(page, title) {
   await control(page, 'button', 'Settings').waitFor();
   await page.mouse.move(195, 400);
   await page.mouse.wheel(0, -5000);
+  await control(page, 'button', 'Export the term').hover();
   await expect(async () => {
-    if (!(await card.isVisible())) await page.mouse.wheel(0, 500);
-    await card.click({ timeout: 500 });
-  }).toPass();
+    await card.waitFor({ timeout: 1500 }).catch(() => page.mouse.wheel(0, 700));
+    expect(await card.isVisible()).toBe(true);
+  }).toPass({ timeout: 20_000 });
+  await card.click();
 }
 
 export async function markClass(page, title, level, { inNewRound = false } = {}) {
@@ -69,6 +72,7 @@ export async function moveToClass(page, title, name, targetTitle, { appliesToAll
 
 /** Returns the text of each page of the current term's PDF. */
 export async function exportTerm(page, { isFirstExport = false } = {}) {
+  await waitForWrites(page);
   await page.goto('/');
   await tap(page, 'Export the term');
   if (isFirstExport) await skipNames(page);
