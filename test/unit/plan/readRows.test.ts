@@ -52,6 +52,7 @@ describe('the rows of one week', () => {
     ['a merged week cell', '28 Eylül-2 Ekim', '^'],
     ['a blank week cell', '28 Eylül-2 Ekim', ''],
     ['a repeated week number', '3. Hafta', '3. Hafta'],
+    ['a number above its dates', '3. Hafta', '28 Eylül-2 Ekim'],
     ['two lesson dates', '29.09.2026', '01.10.2026'],
     ['a range split between months', '28-30 Eylül', '1-2 Ekim'],
     ['a range and a single day', '28 Eylül-1 Ekim', '2 Ekim'],
@@ -76,6 +77,11 @@ describe('the rows of one week', () => {
 test.each(['^', '"', '//'])('a %s cell repeats the content above it', (marker) => {
   const weeks = readWeeks(HEADER, '1|Kuvvet|F.3.1.1. Ölçer.', `2|${marker}|${marker}`);
   expect(weeks[1]).toMatchObject({ topic: 'Kuvvet', outcomes: [{ outcomeCode: 'F.3.1.1' }] });
+});
+
+test('a dated row among numbered rows is a week of its own', () => {
+  const weeks = readWeeks(HEADER, '1|A|', '21-25 Eylül|B|', '3|C|');
+  expect(pluck(weeks, 'topic')).toEqual(['A', 'B', 'C']);
 });
 
 test('a band is the topic of a week without other content', () => {

@@ -37,6 +37,13 @@ function opensWeek(line: Line, texts: string[]): boolean {
   return line.hasContent || wordsOf(line.written).split(' ').length <= MOST_WORDS_IN_A_DATE;
 }
 
+/** Whether most rows that have only a week number are matched by a row that has only dates. */
+function hasSeparateDateRows(weekLines: Line[]): boolean {
+  const dateRowCount = weekLines.filter(({ numbers }) => numbers.length === 0).length;
+  const numberRowCount = weekLines.filter(({ dates }) => dates.length === 0).length;
+  return dateRowCount * 2 > numberRowCount;
+}
+
 interface Body {
   entries: Entry[];
   /** The text after the last week, which may be the next table's title. */
@@ -47,6 +54,7 @@ function readBody(rows: Cell[][], header: Header, isDocument: boolean, titles: s
   const lines = resolveDittoMarks(rows).map((row) => readLine(row, header, isDocument));
   const opening = lines.map((line, index) => opensWeek(line, textsOf(rows[index])));
   const lastWeek = opening.lastIndexOf(true);
+  const hasDateRows = hasSeparateDateRows(lines.filter((_, index) => opening[index]));
   const entries: Entry[] = [];
   let unit = titles.findLast(isUnitHeading) ?? '';
   let month: number | undefined;
@@ -73,7 +81,8 @@ function readBody(rows: Cell[][], header: Header, isDocument: boolean, titles: s
       // The number in one row, and its dates in the next.
       const completes =
         isOpen && last?.numbers.length && !last.dates.length && !line.numbers.length && !line.isBreak;
-      if (completes) Object.assign(last, { dates: line.dates, lines: [...last.lines, line] });
+      if (completes && (hasDateRows || !line.hasContent))
+        Object.assign(last, { dates: line.dates, lines: [...last.lines, line] });
       else open(line);
     } else if (line.timing === 'inherited' && isOpen) last?.lines.push(line);
     else if (line.isBreak) isOpen = false;

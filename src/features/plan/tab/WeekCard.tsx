@@ -72,7 +72,7 @@ function WeekCardView({ week, standing, onReached, onAssess, onMenu }: Props): R
             aria-label={outcomeLabel(row)}
             aria-checked={row.reached}
             onPress={() => onReached([row], !row.reached)}
-            style={layout.row}
+            style={[layout.row, styles.outcome]}
           >
             <Tick checked={row.reached} />
             <OutcomeText outcome={row} />
@@ -105,6 +105,7 @@ export const WeekCard = memo(
 
 const styles = StyleSheet.create({
   card: { marginBottom: space.sm },
+  outcome: { justifyContent: 'flex-start' },
   head: { marginVertical: -space.sm, marginRight: -space.sm },
   title: {
     flexDirection: 'row',
