@@ -101,7 +101,7 @@ test('acceptance 11: a Drive backup restores all classes, grades and notes into 
 
   const freshPage = await openFreshProfile(browser);
   await tap(freshPage, 'Restore a backup');
-  await connectDrive(freshPage, account);
+  await connectDrive(freshPage, account, 'Restore from Google Drive');
   await tap(freshPage.getByRole('dialog', { name: 'Backup found' }), 'Restore');
   await expect(control(freshPage, 'group', 'Students: 0 on this phone, 3 in the backup')).toBeVisible();
   await confirmRestore(freshPage);

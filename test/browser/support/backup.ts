@@ -22,8 +22,8 @@ export async function openFreshProfile(browser) {
 
 // The steps below start on /settings/backup.
 
-export async function connectDrive(page, account) {
-  const [consent] = await Promise.all([page.waitForEvent('popup'), tap(page, 'Connect Google Drive')]);
+export async function connectDrive(page, account, buttonName = 'Connect Google Drive') {
+  const [consent] = await Promise.all([page.waitForEvent('popup'), tap(page, buttonName)]);
   await consent.getByLabel('Account').fill(account);
   await Promise.all([consent.waitForEvent('close'), button(consent, 'Allow').click({ noWaitAfter: true })]);
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();

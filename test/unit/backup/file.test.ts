@@ -5,8 +5,6 @@ import fc from 'fast-check';
 import { readBackup } from '@/features/backup/file/readBackup';
 import { checkSize, formatSize } from '@/features/backup/file/size';
 import { BATCH_ROWS, SCHEMA_VERSION } from '@/features/backup/file/tables';
-import { writeBackup } from '@/features/backup/file/writeBackup';
-import { replaceAll } from '@/features/backup/restore/replaceAll';
 import { listReplaced, readReplaced } from '@/features/backup/restore/replacedData';
 import migrations from '@/generated/migrations.json';
 import { fillSchool } from '../../../dev/sample/school/fillSchool';
@@ -14,7 +12,7 @@ import { addSchool } from '../../support/backup/school';
 import { times } from '../../support/classSeed';
 import { testDatabase } from '../../support/database';
 import { withoutMissingGlobals } from '../../support/hermes';
-import { createBackup, createSeededDatabase, dumpTables, editBackup, restoreBackup } from './support';
+import { createBackup, createSchoolDatabase, dumpTables, editBackup, restoreBackup } from './support';
 
 const words = fc.oneof(
   fc.string({ unit: 'grapheme', minLength: 1 }),
@@ -74,7 +72,7 @@ const school = fc
 test('any school, restored over any other, is equal table by table, and the other can be brought back', () =>
   fc.assert(
     fc.asyncProperty(school, school, async (first, second) => {
-      const [source, target] = [await createSeededDatabase(...first), await createSeededDatabase(...second)];
+      const [source, target] = [await createSchoolDatabase(...first), await createSchoolDatabase(...second)];
       const replaced = await dumpTables(target);
       await restoreBackup(target, await createBackup(source));
       expect(await dumpTables(target)).toEqual(await dumpTables(source));
@@ -90,7 +88,7 @@ test('any school, restored over any other, is equal table by table, and the othe
   ));
 
 test("the file holds every table, column and row of the teacher's data, in ASCII, and nothing else", async () => {
-  const database = await createSeededDatabase({});
+  const database = await createSchoolDatabase({});
   const text = await createBackup(database);
   const tables = {};
   for (const [name, rows] of Object.entries(await dumpTables(database))) {
@@ -115,8 +113,8 @@ test.each([BATCH_ROWS, 2 * BATCH_ROWS + 1])(
   '%i rows cross the batches whole, with rising progress',
   async (count) => {
     const [source, target] = [
-      await createSeededDatabase({ taps: times(count, () => ({ delta: 1 })) }),
-      await createSeededDatabase({}),
+      await createSchoolDatabase({ taps: times(count, () => ({ delta: 1 })) }),
+      await createSchoolDatabase({}),
     ];
     const [written, restored] = [[], []];
     await restoreBackup(target, await createBackup(source, (part) => written.push(part)), (part) =>
@@ -131,7 +129,7 @@ test.each([BATCH_ROWS, 2 * BATCH_ROWS + 1])(
 );
 
 test('a write that is asked for during a backup is wholly outside it', async () => {
-  const database = await createSeededDatabase({});
+  const database = await createSchoolDatabase({});
   const before = await createBackup(database);
   const during = await createBackup(
     database,
@@ -142,10 +140,10 @@ test('a write that is asked for during a backup is wholly outside it', async () 
 });
 
 test('trying one backup after another keeps the records that were there first', async () => {
-  const database = await createSeededDatabase({ id: 'original' });
+  const database = await createSchoolDatabase({ id: 'original' });
   const original = await dumpTables(database);
   for (const id of ['a', 'b', 'c'])
-    await restoreBackup(database, await createBackup(await createSeededDatabase({ id })));
+    await restoreBackup(database, await createBackup(await createSchoolDatabase({ id })));
   const oldest = (await database.read(listReplaced)).at(-1);
   await restoreBackup(database, await database.read((db) => readReplaced(db, oldest)));
   expect(await dumpTables(database)).toEqual(original);
@@ -153,8 +151,8 @@ test('trying one backup after another keeps the records that were there first', 
 
 test('a failure at any statement of a restore leaves every row as it was', async () => {
   const [text, database] = [
-    await createBackup(await createSeededDatabase({ id: 'other' })),
-    await createSeededDatabase({}),
+    await createBackup(await createSchoolDatabase({ id: 'other' })),
+    await createSchoolDatabase({}),
   ];
   const before = await dumpTables(database);
   let step = 0;
@@ -181,7 +179,7 @@ test('a process killed before any statement of a restore leaves every row on dis
     snapshotPaths.push(path.join(directory, `${snapshotPaths.length}.db`));
     copyFileSync(databasePath, snapshotPaths.at(-1));
   };
-  await restoreBackup(database, await createBackup(await createSeededDatabase({ id: 'other' })));
+  await restoreBackup(database, await createBackup(await createSchoolDatabase({ id: 'other' })));
   database.driver.connection.close();
 
   for (const snapshotPath of snapshotPaths)
@@ -209,8 +207,8 @@ describe('a bad file', () => {
   let good, database, before;
   beforeAll(async () => {
     [good, database] = [
-      await createBackup(await createSeededDatabase({})),
-      await createSeededDatabase({ id: 'mine' }),
+      await createBackup(await createSchoolDatabase({})),
+      await createSchoolDatabase({ id: 'mine' }),
     ];
     before = await dumpTables(database);
   });
@@ -264,7 +262,7 @@ test('sizes are shown in short, and one past the limit is refused', () => {
 });
 
 test("writing and reading need nothing that the phone's engine lacks", async () => {
-  const database = await createSeededDatabase({});
+  const database = await createSchoolDatabase({});
   const rows = await withoutMissingGlobals(async () => {
     const text = await database.read((db) =>
       require('@/features/backup/file/writeBackup').writeBackup(db, 1),

@@ -4,7 +4,7 @@ import { loadMaterial } from '@/features/export/repository';
 import { loadHome } from '@/features/home/home';
 import { UserError } from '@/lib/errors';
 import { documentOf, pagesOf } from '../export/support';
-import { createBackup, createSeededDatabase, editBackup, restoreBackup } from './support';
+import { createBackup, createSchoolDatabase, editBackup, restoreBackup } from './support';
 
 const pickItem = (items, index) => items[index % items.length];
 const pickRows = (tables, tableIndex) => pickItem(Object.values(tables), tableIndex).rows;
@@ -48,8 +48,8 @@ async function loadHomeAndDocuments(database) {
 }
 
 test('a mutated backup either restores to usable records, or is rejected and changes nothing', async () => {
-  const original = await createBackup(await createSeededDatabase({}));
-  const database = await createSeededDatabase({ id: 'existing' });
+  const original = await createBackup(await createSchoolDatabase({}));
+  const database = await createSchoolDatabase({ id: 'existing' });
   const mutatedText = fc
     .oneof(spliceText, replaceCell, replaceCell, deleteRow)
     .map((mutate) => mutate(original));

@@ -4,7 +4,7 @@ import { replaceAll } from '@/features/backup/restore/replaceAll';
 import { addSchool, dump } from '../../support/backup/school';
 import { testDatabase } from '../../support/database';
 
-export async function createSeededDatabase(...seeds) {
+export async function createSchoolDatabase(...seeds) {
   const database = await testDatabase();
   for (const seed of seeds) await addSchool(database, seed);
   return database;

@@ -5,7 +5,8 @@ import { summarise } from '@/features/reports/summary';
 import { toXlsx } from '@/lib/documents/xlsx';
 import { scaleOf, studentsOf, times } from '../../support/classSeed';
 import { readXlsx } from '../../support/readDocuments';
-import { databaseWith, documentOf, materialOf, pagesOf, throughDocx } from './support';
+import { createSeededDatabase } from '../../support/seededDatabase';
+import { documentOf, materialOf, pagesOf, throughDocx } from './support';
 
 const levels = ['Weak', 'Fair', 'Good', 'Great'].map((label, index) => ({
   label,
@@ -176,7 +177,7 @@ test("an archived year's term has each class's scored sheets of that term, under
     ],
     tasks: [{ title: 'Poster', dueOn: '2025-12-01', progress: [{ score: 90 }] }],
   });
-  const database = await databaseWith(CLASS, archived('6-B'), archived('6-A'));
+  const database = await createSeededDatabase(CLASS, archived('6-B'), archived('6-A'));
   const { records } = await database.read((db) => loadYearRecords(db, '2025-2026'));
   const terms = records.map((record) => ({ ...record, summary: summarise(record, 1) }));
   const document = termDocument(terms, 1, true);

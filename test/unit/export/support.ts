@@ -3,17 +3,11 @@ import { classDocument } from '@/features/export/documents';
 import { loadMaterial } from '@/features/export/repository';
 import { toDocx } from '@/lib/documents/docx';
 import { paginate } from '@/lib/documents/paginate';
-import { seedStatements } from '../../support/classSeed';
-import { testDatabase } from '../../support/database';
 import { readDocx } from '../../support/readDocuments';
+import { createSeededDatabase } from '../../support/seededDatabase';
 
-export async function databaseWith(...seeds) {
-  const database = await testDatabase();
-  for (const [sql, params] of seeds.flatMap(seedStatements)) await database.driver.run(sql, params);
-  return database;
-}
-
-export const materialOf = async (seed) => (await databaseWith(seed)).read((db) => loadMaterial(db, 'class'));
+export const materialOf = async (seed) =>
+  (await createSeededDatabase(seed)).read((db) => loadMaterial(db, 'class'));
 
 export const documentOf = (material, wish = {}, tickedNoteIds = []) =>
   classDocument(material, choose(material, wish, '2026-12-09'), tickedNoteIds);

@@ -16,7 +16,7 @@ export function sayNothingToBackUp(): void {
 
 async function offerNewest(services: Services): Promise<void> {
   const [newest] = await withDrive(services, ({ store }) => store.list());
-  if (!newest) return;
+  if (!newest) return toast(t`This Google account has no backups.`, 'warning');
   const moment = formatMoment(newest.createdAt);
   const message = t`Your newest backup is from ${moment}. Bring it to this phone?`;
   if (await confirm({ icon: 'download-cloud', title: t`Backup found`, message, action: t`Restore` }))
@@ -32,6 +32,11 @@ async function request(services: Services): Promise<void> {
   if (outcome === 'failed') toast(t`Couldn't back up`, 'danger');
 }
 
+function reportConnectionError(error: unknown): void {
+  // StatusPanel already shows a refusal.
+  if (problemOf(error) !== 'refused') toastError(error, t`Couldn't connect to Google Drive. Try again.`);
+}
+
 /** Signs in. An empty app is then offered its newest backup; any other runs the backup that waits. */
 export async function connect(services: Services, thenBackUp = false): Promise<void> {
   try {
@@ -41,9 +46,14 @@ export async function connect(services: Services, thenBackUp = false): Promise<v
       await offerNewest(services);
     } else if (thenBackUp || services.settings.get().backupQueued) await request(services);
   } catch (error) {
-    // A refusal has its own band.
-    if (problemOf(error) !== 'refused') toastError(error, t`Couldn't connect to Google Drive. Try again.`);
+    reportConnectionError(error);
   }
+}
+
+/** Offers the newest Drive backup to an empty app, after signing in if necessary. */
+export async function restoreNewest(services: Services): Promise<void> {
+  if (!services.settings.get().driveConnected) return connect(services);
+  await offerNewest(services).catch(reportConnectionError);
 }
 
 export async function backUpNow(services: Services): Promise<void> {

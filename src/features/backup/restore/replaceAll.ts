@@ -2,14 +2,23 @@ import { sql } from 'drizzle-orm';
 import { sum } from '@/lib/collections';
 import type { Db } from '@/lib/db/database';
 import type { Row } from '../file/checkRows';
-import { isEmpty } from '../file/counts';
+import { countRows, isEmpty } from '../file/counts';
 import { type Backup, damaged } from '../file/readBackup';
 import { BACKUP_TABLES, type BackupTable, BATCH_ROWS, columnList } from '../file/tables';
 import { type Progress, rowCounter, stage } from '../progress';
 import { keepAsReplaced } from './replacedData';
 
-export async function deleteRecords(db: Db): Promise<void> {
-  for (const { table } of [...BACKUP_TABLES].reverse()) await db.delete(table);
+/** Deletes child tables first, in batches so that `progress` advances. */
+export async function deleteRecords(db: Db, progress?: Progress): Promise<void> {
+  const rowCounts = await countRows(db);
+  const advance = rowCounter(progress, sum([...rowCounts.values()]));
+  for (const [table, rowCount] of [...rowCounts].reverse())
+    for (let remaining = rowCount; remaining > 0; remaining -= BATCH_ROWS) {
+      await db
+        .delete(table)
+        .where(sql`rowid in (select rowid from ${table} order by rowid limit ${BATCH_ROWS})`);
+      advance(Math.min(remaining, BATCH_ROWS));
+    }
 }
 
 async function fill(
@@ -31,11 +40,12 @@ async function fill(
 
 /** Puts a backup in the place of all records, and keeps those. Run it in one transaction. */
 export async function replaceAll(db: Db, backup: Backup, progress?: Progress): Promise<void> {
-  const keepingShare = (await isEmpty(db)) ? 0 : 0.3;
-  if (keepingShare) await keepAsReplaced(db, stage(progress, 0, keepingShare));
-  await deleteRecords(db);
+  const hasRecords = !(await isEmpty(db));
+  const insertStart = hasRecords ? 0.4 : 0;
+  if (hasRecords) await keepAsReplaced(db, stage(progress, 0, insertStart / 2));
+  await deleteRecords(db, stage(progress, insertStart / 2, insertStart));
 
   const total = sum([...backup.rows.values()].map((rows) => rows.length));
-  const advance = rowCounter(stage(progress, keepingShare, 1), total);
+  const advance = rowCounter(stage(progress, insertStart, 1), total);
   for (const target of BACKUP_TABLES) await fill(db, target, backup.rows.get(target.table) ?? [], advance);
 }
