@@ -7,7 +7,6 @@ import {
   dialog,
   expect,
   field,
-  figure,
   openTab,
   select,
   sql,

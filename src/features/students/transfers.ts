@@ -10,6 +10,7 @@ import {
 } from '@/features/classes/repository';
 import { groupBy } from '@/lib/collections';
 import type { Day } from '@/lib/dates';
+import { isAmong } from '@/lib/db/bulk';
 import type { Db } from '@/lib/db/database';
 import { students } from '@/lib/db/schema';
 import { found } from '@/lib/errors';
@@ -35,6 +36,16 @@ function rowOf(child: Student, roll: Student[]): Student | undefined {
   );
 }
 
+/** Does nothing if both persons have a row in the same class, since (classId, personId) is unique. */
+async function mergePersons(db: Db, sourceId: string, targetId: string): Promise<void> {
+  const rows = await db
+    .select()
+    .from(students)
+    .where(isAmong(students.personId, [sourceId, targetId]));
+  if (new Set(rows.map(({ classId }) => classId)).size < rows.length) return;
+  await db.update(students).set({ personId: targetId }).where(eq(students.personId, sourceId));
+}
+
 /** Makes another class agree on whether these children are in it. */
 export async function mirrorStudents(db: Db, children: Student[], classId: string): Promise<void> {
   const roll = await listStudents(db, classId);
@@ -42,8 +53,7 @@ export async function mirrorStudents(db: Db, children: Student[], classId: strin
   for (const child of children) {
     const row = rowOf(child, roll);
     if (!row && child.active) newcomers.push(child);
-    if (row && row.personId !== child.personId)
-      await db.update(students).set({ personId: child.personId }).where(eq(students.personId, row.personId));
+    if (row && row.personId !== child.personId) await mergePersons(db, row.personId, child.personId);
     if (row && row.active !== child.active) await setLeftOn(db, [row.id], child.leftOn);
   }
   await addStudents(db, classId, newcomers);

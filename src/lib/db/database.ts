@@ -35,6 +35,8 @@ export interface Database {
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await driver.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;');
+  // A 32 MB page cache holds a school year; the default is 2 MB.
+  await driver.exec('PRAGMA cache_size = -32768;');
   await migrate(driver);
 
   const db = drizzle(async (sql, params, method) => {
