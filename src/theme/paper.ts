@@ -30,8 +30,8 @@ export type TextStyle = keyof typeof textStyles;
 
 /** How tables are set, from roomy to tight. `padding` is above and below a cell's text. */
 export const densities = {
-  roomy: { size: 9, line: 11.25, padding: 3, turnedHeight: 150 },
-  medium: { size: 8, line: 9.75, padding: 1.5, turnedHeight: 150 },
+  roomy: { size: 9, line: 11.25, padding: 3, turnedHeight: 220 },
+  medium: { size: 8, line: 9.75, padding: 1.5, turnedHeight: 200 },
   tight: { size: 7, line: 8.25, padding: 0.75, turnedHeight: 180 },
 } as const;
 

@@ -79,6 +79,27 @@ test.each(['tr', 'en'])(
   },
 );
 
+test.each([12, 27])(
+  'the larger type of a class of %i shortens no title of a ready scale',
+  async (studentCount) => {
+    activateLanguage('tr');
+    for (const { key, draft } of readyScales('tr').filter(({ draft }) => draft.criteria.length > 10)) {
+      const pages = pagesOf(documentOf(await materialOf(marked(studentCount, draft))));
+      expect([key, pages.length, JSON.stringify(pages).includes('…')]).toEqual([key, 1, false]);
+    }
+  },
+);
+
+test.each([
+  ['7-A', 'Türkçe', 'Dönem projesi', '7-A SINIFI TÜRKÇE DERSİ 1. DÖNEM PROJESİ'],
+  ['7-A Sınıfı', 'Türkçe Dersi', '1. Dönem Ödevi', '7-A SINIFI TÜRKÇE DERSİ 1. DÖNEM ÖDEVİ'],
+  ['7-A', 'Türkçe', 'Adım adım okuma', '7-A SINIFI TÜRKÇE DERSİ 1. DÖNEM ADIM ADIM OKUMA'],
+])('the heading of %s, %s, %s repeats none of its own words', async (name, subject, scaleName, expected) => {
+  activateLanguage('tr');
+  const material = await materialOf({ ...marked(1, { ...scaleOf(1), name: scaleName }), name, subject });
+  expect(documentOf(material).sheets[0].heading[1]).toBe(expected);
+});
+
 test('40 criteria with the longest titles lie on their side, with a key that gives the titles in full', async () => {
   const criteria = scaleOf(40).criteria.map((criterion) => ({
     ...criterion,

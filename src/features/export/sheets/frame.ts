@@ -18,6 +18,9 @@ function capitals(text: string): string {
   return (isTurkish ? text.replace(/i/g, 'İ') : text).toUpperCase();
 }
 
+// A typed name often already has the heading's own word: the subject "Türkçe Dersi", the task "1. Dönem Ödevi".
+const REPEATED_HEADING_WORD = /(^| )(SINIFI|DERSİ|(?:\d\. )?DÖNEM|CLASS|COURSE|TERM \d) \2(?= |$)/g;
+
 export function headingOf(schoolClass: ClassInYear, period: Period, title: string): string[] {
   const [name, subject] = [capitals(schoolClass.name), capitals(schoolClass.subject)];
   const { name: year, schoolName } = schoolClass.year;
@@ -31,7 +34,7 @@ export function headingOf(schoolClass: ClassInYear, period: Period, title: strin
   ];
   return [
     `${own(t({ context: 'heading', message: `${year} school year` }))} ${capitals(schoolName) || DOTTED_LINE}`,
-    second.filter(Boolean).join(' '),
+    second.filter(Boolean).join(' ').replace(REPEATED_HEADING_WORD, '$1$2'),
   ];
 }
 
