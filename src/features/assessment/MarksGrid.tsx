@@ -61,6 +61,7 @@ function StudentCell({
 
   const score = formatNumber(row.score);
   const remarks = dotted(partLabel(scale, marks), isAbsent && t`Absent`);
+  const caption = dotted(remarks, numberLabel(student));
   return (
     <NameCell
       name={isWide ? fullName(student) : row.shortName}
@@ -70,7 +71,7 @@ function StudentCell({
       <Text variant="label" color="primary">
         {score}
       </Text>
-      {`   ${dotted(remarks, numberLabel(student))}`}
+      {caption && ` · ${caption}`}
     </NameCell>
   );
 }

@@ -8,7 +8,7 @@ import { fullName, type Student } from '@/features/students/student';
 import { colors, radius, TOUCH } from '@/theme/tokens';
 import { type Counts, countsLabel, type Delta, shownTotal } from './counts';
 
-const TOTAL_WIDTH = 46;
+const TOTAL_WIDTH = 40;
 export const COUNTER_WIDTH = 2 * TOUCH + TOTAL_WIDTH;
 
 interface Props {

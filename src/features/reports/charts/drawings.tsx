@@ -1,5 +1,6 @@
 // The only file that uses the chart library. It is loaded when a chart is first shown.
 import type { ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { formatNumber } from '@/lib/numbers';
 import { colors } from '@/theme/tokens';
@@ -18,6 +19,8 @@ export interface DrawingProps {
 }
 
 const AXIS_WIDTH = 30;
+const BAR_LABEL_WIDTH = 18;
+const DATE_LABEL_WIDTH = 44;
 const AXIS_TEXT = { color: colors.muted, fontFamily: fonts.regular, fontSize: 10 };
 const AXES = {
   height: 140,
@@ -35,11 +38,33 @@ const AXES = {
   showScrollIndicator: true,
 };
 
+/** Centres a label under its point. Where `pointSpacing` is less than `labelWidth`, only every nth point gets one. */
+function getAxisLabel(
+  label: string,
+  index: number,
+  pointSpacing: number,
+  labelWidth: number,
+): { label: string; labelTextStyle: TextStyle } {
+  const labelInterval = Math.ceil(labelWidth / pointSpacing);
+  return {
+    label: index % labelInterval === 0 ? label : '',
+    labelTextStyle: {
+      ...AXIS_TEXT,
+      width: labelWidth,
+      maxWidth: labelWidth,
+      marginLeft: (pointSpacing - labelWidth) / 2,
+    },
+  };
+}
+
 export default function Drawing({ shape, points, width }: DrawingProps): ReactElement {
   const plot = width - AXIS_WIDTH - 10;
   if (shape === 'bars') {
-    const slot = Math.min(56, Math.max(13, Math.floor(plot / points.length)));
-    const data = points.map(({ label, percent }) => ({ label, value: percent ?? 0 }));
+    const slot = Math.min(56, plot / points.length);
+    const data = points.map(({ label, percent }, index) => ({
+      value: percent ?? 0,
+      ...getAxisLabel(label, index, slot, BAR_LABEL_WIDTH),
+    }));
     return (
       <BarChart
         {...AXES}
@@ -57,13 +82,10 @@ export default function Drawing({ shape, points, width }: DrawingProps): ReactEl
     );
   }
 
-  // Every week has a place, but only as many have a date as there is room for.
-  const slot = Math.min(80, (plot - 44) / Math.max(1, points.length - 1));
-  const every = Math.ceil(44 / slot);
+  const slot = Math.min(80, (plot - DATE_LABEL_WIDTH) / Math.max(1, points.length - 1));
   const data = points.map(({ label, percent }, index) => ({
     value: percent ?? undefined,
-    label: index % every === 0 ? label : '',
-    labelTextStyle: { ...AXIS_TEXT, width: 44, marginLeft: (slot - 44) / 2, maxWidth: 44 },
+    ...getAxisLabel(label, index, slot, DATE_LABEL_WIDTH),
     hideDataPoint: percent === null,
     dataPointText: percent !== null && slot >= 24 ? formatNumber(percent) : '',
   }));
