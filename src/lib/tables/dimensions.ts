@@ -41,27 +41,3 @@ export function scanDelimitedText(text: string, separator: string): void {
   );
   if (valuePastLimit.test(unquoted)) checkColumnCount(LIMITS.fileColumns + 1);
 }
-
-const BIFF_HEADER_BYTES = 4;
-const BIFF_FILE_PASS = 0x2f;
-// LabelSst, Label, Number, RK and MulRk. Each starts with a 16-bit row index and column index.
-const BIFF_VALUE_RECORDS = new Set([0xfd, 0x204, 0x203, 0x27e, 0xbd]);
-
-/** `stream` is the Workbook stream of a binary .xls file. */
-export function scanBiffRecords(stream: ArrayLike<number>): void {
-  const readUint16 = (offset: number): number => (stream[offset] ?? 0) + 256 * (stream[offset + 1] ?? 0);
-  let filledRowCount = 0;
-  let previousRowIndex = -1;
-
-  for (let offset = 0; offset < stream.length; offset += BIFF_HEADER_BYTES + readUint16(offset + 2)) {
-    const recordType = readUint16(offset);
-    // The records after FilePass are encrypted.
-    if (recordType === BIFF_FILE_PASS) return;
-    if (!BIFF_VALUE_RECORDS.has(recordType)) continue;
-    const rowIndex = readUint16(offset + BIFF_HEADER_BYTES);
-    if (rowIndex !== previousRowIndex) filledRowCount += 1;
-    previousRowIndex = rowIndex;
-    checkRowCount(filledRowCount);
-    checkColumnCount(readUint16(offset + BIFF_HEADER_BYTES + 2) + 1);
-  }
-}

@@ -1,3 +1,4 @@
+import { CFB } from 'xlsx';
 import { totalWarning } from '@/features/classLists/problems';
 import { readListFile } from '@/features/classLists/reading/readList';
 import { collectPages } from '@/lib/tables/pdf/collectPages';
@@ -28,7 +29,6 @@ test.each([
   ['WordDocument', 'It is an old Word file (.doc). Save it as .docx'],
   ['EncryptedPackage', 'It is protected by a password'],
 ])('a compound file with the stream %s is refused with its cause', async (streamName, cause) => {
-  const { CFB } = require('xlsx');
   const container = CFB.utils.cfb_new();
   CFB.utils.cfb_add(container, streamName, [1, 2, 3]);
   await expect(readClasses(new Uint8Array(CFB.write(container)))).rejects.toThrow(cause);
@@ -85,4 +85,36 @@ test.each([
   ['a colspan of 0', '<tr><td colspan="0" rowspan="2"></td></tr><tr><td>12</td><td>İpek Öz</td></tr>'],
 ])('HTML with %s is read', async (_, rows) => {
   expect(await readRowsByClass(encodeUtf8(`<table>${rows}</table>`))).toEqual([['12|İpek|Öz']]);
+});
+
+describe('a damaged .xls', () => {
+  function rewriteStream(streamName, transform) {
+    const container = CFB.read(loadFixture('eokul-middle-school.XLS'), { type: 'array' });
+    CFB.utils.cfb_add(container, streamName, transform(CFB.find(container, streamName)?.content));
+    return new Uint8Array(CFB.write(container));
+  }
+
+  test('is read if only its document properties are corrupt', async () => {
+    const bytes = rewriteStream('/\x05SummaryInformation', () => Array(200).fill(0xff));
+    expect(await readRowsByClass(bytes)).toEqual(expected['eokul-middle-school.XLS']);
+  });
+
+  test('is refused if a directory entry is its own sibling', async () => {
+    const bytes = Buffer.from(loadFixture('eokul-middle-school.XLS'));
+    const directoryOffset = bytes.indexOf('Root Entry', 0, 'utf16le');
+    const leftSiblingOfEntry1 = directoryOffset + 128 + 68;
+    bytes.writeInt32LE(1, leftSiblingOfEntry1);
+    await expect(readClasses(new Uint8Array(bytes))).rejects.toThrow('It is damaged');
+  });
+
+  test('is refused, not cut short, if its sheet is truncated', async () => {
+    const bytes = rewriteStream('/Workbook', (content) => content.slice(0, 4200));
+    await expect(readClasses(bytes)).rejects.toThrow('It is damaged');
+  });
+});
+
+test('an Excel 95 workbook is read', async () => {
+  expect(await readRowsByClass(writeWorkbook({ Sheet1: [[12, 'Ömer Üretik']] }, 'biff5'))).toEqual([
+    ['12|Ömer|Üretik'],
+  ]);
 });

@@ -3,8 +3,7 @@ import { reviewDraft, startDraft } from '@/features/classLists/preview/draft';
 import { loadTargets, saveImport } from '@/features/classLists/repository';
 import { listStudents } from '@/features/students/repository';
 import { addSubject, listSubjectsBehind } from '@/features/students/transfers';
-import { seedStatements } from '../../support/classSeed';
-import { testDatabase } from '../../support/database';
+import { createSeededDatabase } from '../../support/seededDatabase';
 import { classArbitrary } from './support/arbitraries';
 import { formatStudent, readLines } from './support/read';
 
@@ -17,8 +16,7 @@ const MATHS = { name: '7-A', subject: 'Maths', gradeLevel: 7, schoolYear: '2026-
 let database;
 
 async function seedClass(students, notes = []) {
-  database = await testDatabase();
-  for (const [query, params] of seedStatements({ students, notes })) await database.driver.run(query, params);
+  database = await createSeededDatabase({ students, notes });
 }
 
 /** Reviews `lines` for the seeded class or, given a `subject`, as an import from Home. */
