@@ -6,6 +6,8 @@ process.env.TZ = 'Europe/Istanbul';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const setupFilesAfterEnv = ['<rootDir>/test/support/setup.ts'];
 
+const ASYNC_STORAGE = '@react-native-async-storage/async-storage';
+
 // Name prefixes of the packages that ship Flow, TypeScript or ES modules.
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
@@ -40,7 +42,10 @@ const phone = (platform) => ({
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
-  moduleNameMapper,
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    [`^${ASYNC_STORAGE}$`]: `${ASYNC_STORAGE}/jest/async-storage-mock`,
+  },
   setupFilesAfterEnv,
 });
 
@@ -49,7 +54,6 @@ module.exports = {
   testTimeout: 120_000,
   // Jest's default leaves one core free, which is a single worker on two cores.
   maxWorkers: Math.min(availableParallelism(), 4),
-  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'unit',

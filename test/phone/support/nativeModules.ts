@@ -8,9 +8,6 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
   NativeModules[name] = { open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn(async () => true) };
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {}) }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 jest.mock('expo-camera', () => {
   const getPermission = async () => ({ status: 'granted', granted: true, canAskAgain: true });
