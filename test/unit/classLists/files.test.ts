@@ -101,7 +101,7 @@ describe('a damaged .xls', () => {
 
   test('is refused if a directory entry is its own sibling', async () => {
     const bytes = Buffer.from(loadFixture('eokul-middle-school.XLS'));
-    const directoryOffset = bytes.indexOf('Root Entry', 0, 'utf16le');
+    const directoryOffset = 512 * (bytes.readInt32LE(48) + 1);
     const leftSiblingOfEntry1 = directoryOffset + 128 + 68;
     bytes.writeInt32LE(1, leftSiblingOfEntry1);
     await expect(readClasses(new Uint8Array(bytes))).rejects.toThrow('It is damaged');
@@ -113,8 +113,13 @@ describe('a damaged .xls', () => {
   });
 });
 
-test('an Excel 95 workbook is read', async () => {
-  expect(await readRowsByClass(writeWorkbook({ Sheet1: [[12, 'Ömer Üretik']] }, 'biff5'))).toEqual([
-    ['12|Ömer|Üretik'],
+test('an Excel 95 workbook is decoded by its code page', async () => {
+  // SheetJS writes only ASCII and code page 1252 (0x04e4), so both are patched.
+  const asciiBook = Buffer.from(writeWorkbook({ Sheet1: [[12, 'Ali Sahin']] }, 'biff5')).toString('latin1');
+  const turkishBook = asciiBook
+    .replace('\x42\0\x02\0\xe4\x04', '\x42\0\x02\0\xe6\x04')
+    .replace('Sahin', '\xdeahin');
+  expect(await readRowsByClass(new Uint8Array(Buffer.from(turkishBook, 'latin1')))).toEqual([
+    ['12|Ali|Şahin'],
   ]);
 });
