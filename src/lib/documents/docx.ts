@@ -11,8 +11,8 @@ import {
 } from 'docx';
 import { sum } from '@/lib/collections';
 import { paper, paperSize } from '@/theme/paper';
-import { appendDataRows } from './docxRows';
-import { cellStyleId, styleId, twips, wordStyles } from './docxStyles';
+import { insertGridRows } from './docxRows';
+import { styleId, twips, wordStyles } from './docxStyles';
 import { type Box, type Grid, LOOKS, type Page, type Part, type Row } from './page';
 import { printable } from './plainText';
 import type { OnProgress } from './steps';
@@ -44,29 +44,6 @@ function fixedTable(widths: number[], rows: TableRow[], isRuled: boolean): Table
   });
 }
 
-/** Builds a grid's table with its header rows only; `appendDataRows` adds the rest. */
-function buildGridTable({ density, widths, head }: Grid): Table {
-  function buildCell({ text, look, column, across, down }: Box): TableCell {
-    const { shade } = LOOKS[look];
-    return new TableCell({
-      children: [paragraph(text, cellStyleId(density, look))],
-      width: { size: sum(widths.slice(column, column + (across ?? 1)).map(twips)), type: 'dxa' },
-      verticalAlign: 'center',
-      columnSpan: across,
-      rowSpan: down,
-      textDirection: look === 'turned' ? 'btLr' : undefined,
-      shading: shade ? { type: 'clear', fill: paper[shade] } : undefined,
-    });
-  }
-  const buildRow = ({ height, boxes }: Row): TableRow =>
-    new TableRow({
-      children: boxes.map(buildCell),
-      height: { value: twips(height - paper.rule), rule: 'atLeast' },
-      tableHeader: true,
-    });
-  return fixedTable(widths, head.map(buildRow), true);
-}
-
 function signatures(sides: string[][], width: number): Table {
   const children = sides.map(
     (side) => new TableCell({ children: [paragraph(side.join('\n'), styleId('signature'))] }),
@@ -82,7 +59,8 @@ function section({ landscape, parts }: Page): ISectionOptions {
       case 'gap':
         return paragraph('', styleId('gap'));
       case 'grid':
-        return buildGridTable(part);
+        // `insertGridRows` fills it.
+        return fixedTable(part.widths, [], true);
       case 'signatures':
         return signatures(part.sides, paperSize(landscape).width - 2 * paper.margin);
     }
@@ -118,5 +96,5 @@ export async function toDocx(title: string, pages: Page[], onProgress?: OnProgre
     .flatMap(({ parts }) => parts)
     .filter(({ kind }) => kind === 'grid' || kind === 'signatures')
     .map((part) => (part.kind === 'grid' ? part : null));
-  return appendDataRows(new Uint8Array(await Packer.toArrayBuffer(file)), grids, onProgress);
+  return insertGridRows(new Uint8Array(await Packer.toArrayBuffer(file)), grids, onProgress);
 }

@@ -1,5 +1,5 @@
 // docx's Packer serialises a whole file in one synchronous call, which blocks the UI for seconds on a term's
-// 30,000 cells. Data rows are therefore written here, one table at a time, into the package that docx built.
+// 30,000 cells. Grid rows are therefore written here, one table at a time, into the package that docx built.
 import { escapeUTF8 } from 'entities/escape';
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
 import { sum } from '@/lib/collections';
@@ -10,21 +10,38 @@ import { mapInSteps, type OnProgress } from './steps';
 
 const BODY_PATH = 'word/document.xml';
 
-function serializeRows({ density, widths, rows }: Grid): string {
-  function serializeCell({ text, look, column }: Box): string {
-    const { shade } = LOOKS[look];
-    const shading = shade ? `<w:shd w:val="clear" w:fill="${paper[shade].slice(1)}"/>` : '';
-    const content = escapeUTF8(text).replace(/\n/g, '</w:t><w:br/><w:t xml:space="preserve">');
-    return (
-      `<w:tc><w:tcPr><w:tcW w:type="dxa" w:w="${twips(widths[column] ?? 0)}"/>${shading}` +
-      `<w:vAlign w:val="center"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="${cellStyleId(density, look)}"/></w:pPr>` +
-      `<w:r><w:t xml:space="preserve">${content}</w:t></w:r></w:p></w:tc>`
-    );
+function serializeCell({ density, widths }: Grid, box: Box, isMergedUp: boolean): string {
+  const { look, column, across = 1, down } = box;
+  const { shade } = LOOKS[look];
+  const properties =
+    `<w:tcW w:type="dxa" w:w="${sum(widths.slice(column, column + across).map(twips))}"/>` +
+    (across > 1 ? `<w:gridSpan w:val="${across}"/>` : '') +
+    (down ? `<w:vMerge w:val="${isMergedUp ? 'continue' : 'restart'}"/>` : '') +
+    (shade ? `<w:shd w:val="clear" w:fill="${paper[shade].slice(1)}"/>` : '') +
+    (look === 'turned' ? '<w:textDirection w:val="btLr"/>' : '') +
+    '<w:vAlign w:val="center"/>';
+  const text = isMergedUp
+    ? ''
+    : escapeUTF8(box.text).replace(/\n/g, '</w:t><w:br/><w:t xml:space="preserve">');
+  return (
+    `<w:tc><w:tcPr>${properties}</w:tcPr><w:p><w:pPr><w:pStyle w:val="${cellStyleId(density, look)}"/></w:pPr>` +
+    `<w:r><w:t xml:space="preserve">${text}</w:t></w:r></w:p></w:tc>`
+  );
+}
+
+function serializeRows(grid: Grid): string {
+  function serializeRow({ height, boxes }: Row, index: number): string {
+    // Word needs a cell in each row that a vertical merge covers. Only header cells merge, over two rows.
+    const mergedBoxes = grid.head[index - 1]?.boxes.filter(({ down }) => down) ?? [];
+    const cells = [...mergedBoxes, ...boxes]
+      .sort((a, b) => a.column - b.column)
+      .map((box) => serializeCell(grid, box, mergedBoxes.includes(box)));
+    const properties =
+      `<w:trHeight w:val="${twips(height - paper.rule)}" w:hRule="atLeast"/>` +
+      (index < grid.head.length ? '<w:tblHeader/>' : '');
+    return `<w:tr><w:trPr>${properties}</w:trPr>${cells.join('')}</w:tr>`;
   }
-  const serializeRow = ({ height, boxes }: Row): string =>
-    `<w:tr><w:trPr><w:trHeight w:val="${twips(height - paper.rule)}" w:hRule="atLeast"/></w:trPr>` +
-    `${boxes.map(serializeCell).join('')}</w:tr>`;
-  return rows.map(serializeRow).join('');
+  return [...grid.head, ...grid.rows].map(serializeRow).join('');
 }
 
 function concatBytes(chunks: Uint8Array[]): Uint8Array {
@@ -38,7 +55,7 @@ function concatBytes(chunks: Uint8Array[]): Uint8Array {
 }
 
 /** Returns `docx` with the rows of `grids[n]` appended to its nth table. A null entry leaves that table unchanged. */
-export async function appendDataRows(
+export async function insertGridRows(
   docx: Uint8Array,
   grids: (Grid | null)[],
   onProgress?: OnProgress,

@@ -123,3 +123,17 @@ test('criteria with levels of their own get their own line of the legend', async
     'Levels (criterion 1, 3): 1 = Level 1, 2 = Level 2\nLevels (criterion 2): 5 = Level 5, 10 = Level 10',
   );
 });
+
+test('every DOCX row spans all columns, also under merged header cells', async () => {
+  const { xml } = await throughDocx(documentOf(await materialOf(marked(2, scaleOf(6)))));
+  const rows = xml.split('</w:tbl>')[0].split('<w:tr>').slice(1);
+  const getSpans = (row) =>
+    row
+      .split('<w:tc>')
+      .slice(1)
+      .map((cell) => /gridSpan w:val="(\d+)"/.exec(cell)?.[1] ?? 1);
+
+  expect(rows.map((row) => getSpans(row).join(''))).toEqual(['111421', ...times(4, () => '1111111111')]);
+  expect(rows[0].match(/vMerge w:val="restart"/g)).toHaveLength(4);
+  expect(rows[1].match(/vMerge w:val="continue"/g)).toHaveLength(4);
+});

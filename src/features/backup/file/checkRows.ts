@@ -42,18 +42,35 @@ function valueCheck(column: SQLiteColumn): Check<unknown> {
   return (value) => typeof value === 'string' && shape.safeParse(parseJson(value)).success;
 }
 
-/** Reads a key of one or more columns from a row. As in SQL, a key with a null in it refers to nothing. */
-function keyReader(columns: SQLiteColumn[]): (row: Row) => string | null {
-  const all = BACKUP_TABLES.find(({ table }) => table === columns[0]?.table)?.columns ?? [];
-  const positions = columns.map((column) => all.findIndex(({ name }) => name === column.name));
-  return (row) => {
-    let key = '';
-    for (const position of positions) {
-      if (row[position] === null) return null;
-      key += `${row[position]}\n`;
+/** One level of maps per key column, so that a lookup builds no string. */
+type KeyIndex = Map<SqlValue | undefined, KeyIndex>;
+
+function getColumnIndexes(columns: SQLiteColumn[]): number[] {
+  const tableColumns = BACKUP_TABLES.find(({ table }) => table === columns[0]?.table)?.columns ?? [];
+  return columns.map((column) => tableColumns.findIndex(({ name }) => name === column.name));
+}
+
+function buildKeyIndex(rows: Row[], columnIndexes: number[]): KeyIndex {
+  const root: KeyIndex = new Map();
+  for (const row of rows) {
+    let node = root;
+    for (const columnIndex of columnIndexes) {
+      const child: KeyIndex = node.get(row[columnIndex]) ?? new Map();
+      node.set(row[columnIndex], child);
+      node = child;
     }
-    return key;
-  };
+  }
+  return root;
+}
+
+/** As in SQL, a foreign key with a null column is satisfied. */
+function hasParent(row: Row, columnIndexes: number[], parentKeys: KeyIndex): boolean {
+  let node: KeyIndex | undefined = parentKeys;
+  for (const columnIndex of columnIndexes) {
+    if (row[columnIndex] === null) return true;
+    node = node?.get(row[columnIndex]);
+  }
+  return node !== undefined;
 }
 
 /** Checks a row's values against its columns, and its references against the tables read before it. */
@@ -63,11 +80,10 @@ export function rowCheck({ columns, references }: BackupTable, parents: RowsByTa
     return (row) => (row[position] === null ? !column.notNull : check(row[position]));
   });
   const links = references.map((reference): Check<Row> => {
-    const known = new Set(parents.get(reference.foreignTable)?.map(keyReader(reference.foreignColumns))).add(
-      null,
-    );
-    const keyOf = keyReader(reference.columns);
-    return (row) => known.has(keyOf(row));
+    const parentRows = parents.get(reference.foreignTable) ?? [];
+    const parentKeys = buildKeyIndex(parentRows, getColumnIndexes(reference.foreignColumns));
+    const columnIndexes = getColumnIndexes(reference.columns);
+    return (row) => hasParent(row, columnIndexes, parentKeys);
   });
   const checks = [...values, ...links];
   return (row) => Array.isArray(row) && row.length === columns.length && checks.every((check) => check(row));
