@@ -49,6 +49,13 @@ describe('the back button', () => {
     });
   });
 
+  test("returns to a screen's previous step, as the header's button does", async () => {
+    await launchApp('/import');
+    await pressControl(/^Paste text/);
+    await pressBackButton();
+    expect(screen.getByRole('button', { name: /^Paste text/ })).toBeVisible();
+  });
+
   test('asks before it leaves a page with unsaved changes', async () => {
     await launchApp('/class/new');
     await typeText('Class name', '8-B');

@@ -13,6 +13,7 @@ const takeStatements = () => databaseFile.driver.log.splice(0);
 describe.each([
   ['a mark', '/class/[classId]/assess', buildCellName(3)],
   ['a participation tap in the grid', '/class/[classId]/assess', `Plus for ${STUDENT_NAME}`],
+  ['a participation tap in Notebook Mode', '/class/[classId]/notebook', `Plus for ${STUDENT_NAME}`],
   ['a task step', '/task/[taskId]', new RegExp(`${STUDENT_NAME}.*Not started`)],
 ])('%s', (_action, routePattern, controlName) => {
   beforeEach(async () => {

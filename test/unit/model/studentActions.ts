@@ -5,7 +5,7 @@ import { compareWithClass } from '@/features/classLists/compare';
 import { loadTargets, saveImport } from '@/features/classLists/repository';
 import { saveNote } from '@/features/notes/repository';
 import { addTap } from '@/features/participation/repository';
-import { listStudents, setLeftOn } from '@/features/students/repository';
+import { addStudents, listStudents, setLeftOn } from '@/features/students/repository';
 import { addSubject, deleteStudent, moveStudent } from '@/features/students/transfers';
 import { UserError } from '@/lib/errors';
 import { newId } from '@/lib/ids';
@@ -123,6 +123,18 @@ export const studentActions = {
         for (const student of records.students)
           if (student.personKey === match?.personKey) student.lastName = row.lastName;
       }
+    },
+  },
+  retypeStudent: {
+    weight: 3,
+    targets: { student: 'students' },
+    run: async (context, { student: { classId, schoolNo, firstName, lastName } }) => {
+      const fields = { schoolNo, firstName, lastName };
+      const saving = context.database.write((db) => addStudents(db, classId, [fields]));
+      if (findNumberHolder(context.records, classId, schoolNo))
+        return expect(saving).rejects.toThrow(UserError);
+      await saving;
+      await addModelStudent(context, classId, fields);
     },
   },
   markAsLeft: {

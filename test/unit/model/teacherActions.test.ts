@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { testDatabase } from '../../support/database';
 import { backupActions } from './backupActions';
 import { markActions } from './markActions';
-import { buildExpectedScores, buildExpectedSnapshot, createModel, removeOrphans, selectItem } from './model';
+import {
+  buildExpectedScores,
+  buildExpectedSnapshot,
+  createModel,
+  removeOrphans,
+  selectItem,
+  TODAY,
+} from './model';
 import { readScores, readSnapshot } from './readSnapshot';
 import { scaleActions } from './scaleActions';
 import { studentActions } from './studentActions';
@@ -53,25 +60,38 @@ async function runStep(database, previousModel, step) {
   return keepsUndoStack ? model : { ...model, undoStack: [] };
 }
 
+async function verifySequence(steps) {
+  const database = await testDatabase();
+  const { connection } = database.driver;
+  let model = createModel();
+  for (const step of steps) {
+    model = await runStep(database, model, step);
+    expect(readSnapshot(connection)).toEqual(buildExpectedSnapshot(model.records));
+    expect(connection.all('PRAGMA foreign_key_check')).toEqual([]);
+    expect(connection.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  }
+  for (const round of model.records.rounds)
+    expect(await database.read((db) => readScores(db, round))).toEqual(
+      buildExpectedScores(model.records, round),
+    );
+  connection.close();
+}
+
 test("the database matches the model and stays consistent after each of a teacher's actions", async () => {
   const setupSteps = fc.tuple(...SETUP_ACTIONS.map((name) => generateStep(name)));
   const randomSteps = fc.array(randomStep, { maxLength: 150, size: 'max' });
-
-  const property = fc.asyncProperty(setupSteps, randomSteps, async (...steps) => {
-    const database = await testDatabase();
-    const { connection } = database.driver;
-    let model = createModel();
-    for (const step of steps.flat()) {
-      model = await runStep(database, model, step);
-      expect(readSnapshot(connection)).toEqual(buildExpectedSnapshot(model.records));
-      expect(connection.all('PRAGMA foreign_key_check')).toEqual([]);
-      expect(connection.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
-    }
-    for (const round of model.records.rounds)
-      expect(await database.read((db) => readScores(db, round))).toEqual(
-        buildExpectedScores(model.records, round),
-      );
-    connection.close();
-  });
+  const property = fc.asyncProperty(setupSteps, randomSteps, (...steps) => verifySequence(steps.flat()));
   await fc.assert(property, { numRuns: RUN_COUNT, unbiased: true });
+});
+
+test('a student who was moved and then typed in again can be moved to the same class', async () => {
+  const row = { schoolNo: '11', firstName: 'Ada', lastName: 'Karlıtepe' };
+  await verifySequence([
+    { name: 'createClass' },
+    { name: 'createClass' },
+    { name: 'importList', args: { classId: 0, rows: [row], date: TODAY } },
+    { name: 'moveStudent', args: { student: 0, classId: 1, date: TODAY } },
+    { name: 'retypeStudent', args: { student: 0 } },
+    { name: 'moveStudent', args: { student: 2, classId: 1, date: TODAY } },
+  ]);
 });
