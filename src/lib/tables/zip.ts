@@ -1,4 +1,4 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+import { strFromU8, Unzip, type UnzipFileInfo, UnzipInflate, unzipSync, zipSync } from 'fflate';
 import { createMarkupScanner } from './dimensions';
 import { checkUnpackedSize, damaged } from './refusals';
 
@@ -12,14 +12,17 @@ const INPUT_CHUNK_BYTES = 4096;
 // A smaller part parses quickly, and the limits are checked again after parsing.
 const MIN_SCANNED_BYTES = 1024 * 1024;
 
-/** Returns each entry's uncompressed size as the central directory declares it. */
-function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
-  const sizes = new Map<string, number>();
+// After this much output, an entry is refused if its compression ratio so far points to twice the limit.
+const MIN_EXTRAPOLATED_BYTES = 16 * 1024 * 1024;
+
+/** Returns each entry's sizes as the central directory declares them. */
+function readDeclaredSizes(bytes: Uint8Array): Map<string, UnzipFileInfo> {
+  const sizes = new Map<string, UnzipFileInfo>();
   let totalSize = 0;
   unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      sizes.set(name, originalSize);
-      totalSize += originalSize;
+    filter: (entry) => {
+      sizes.set(entry.name, entry);
+      totalSize += entry.originalSize;
       checkUnpackedSize(totalSize);
       return false;
     },
@@ -31,11 +34,14 @@ function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
 export function unpack(bytes: Uint8Array): ZipParts {
   const declaredSizes = readDeclaredSizes(bytes);
   const parts: ZipParts = {};
+  let inputEnd = 0;
 
   const stream = new Unzip((entry) => {
     if (!TEXT_PART.test(entry.name)) return;
     if (parts[entry.name]) throw damaged();
-    const part = new Uint8Array(declaredSizes.get(entry.name) ?? 0);
+    const { originalSize = 0, size: compressedSize = 0 } = declaredSizes.get(entry.name) ?? {};
+    const inputStart = inputEnd - INPUT_CHUNK_BYTES;
+    const part = new Uint8Array(originalSize);
     parts[entry.name] = part;
     const isScanned = TABLE_PART.test(entry.name) && part.length >= MIN_SCANNED_BYTES;
     const scanMarkup = createMarkupScanner();
@@ -47,6 +53,8 @@ export function unpack(bytes: Uint8Array): ZipParts {
       if (isScanned) scanMarkup(strFromU8(chunk, true));
       part.set(chunk, length);
       length += chunk.length;
+      if (length > MIN_EXTRAPOLATED_BYTES)
+        checkUnpackedSize(((length / (inputEnd - inputStart)) * compressedSize) / 2);
       if (isLast && length < part.length) throw damaged();
     };
     entry.start();
@@ -54,8 +62,8 @@ export function unpack(bytes: Uint8Array): ZipParts {
   stream.register(UnzipInflate);
 
   for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
-    const end = offset + INPUT_CHUNK_BYTES;
-    stream.push(bytes.subarray(offset, end), end >= bytes.length);
+    inputEnd = offset + INPUT_CHUNK_BYTES;
+    stream.push(bytes.subarray(offset, inputEnd), inputEnd >= bytes.length);
   }
   return parts;
 }
