@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -17,7 +17,7 @@ import type { Document } from '@/lib/documents/document';
 import { dotted } from '@/lib/text';
 import { toastError } from '@/lib/toast';
 import { space } from '@/theme/tokens';
-import { type Format, type LaidOut, pdfJob, share } from './deliver';
+import { type Format, type LaidOut, pdfJob, preloadWriter, share } from './deliver';
 import { editSchoolNames } from './editSchoolNames';
 import { PagePreview } from './PagePreview';
 import { useAskForNames } from './useAskForNames';
@@ -61,6 +61,7 @@ export function ExportPage({
 
   const formats: Format[] = withSpreadsheet ? ['pdf', 'docx', 'xlsx'] : ['pdf', 'docx'];
   const format = formats.includes(wanted) ? wanted : 'pdf';
+  useEffect(() => preloadWriter(format), [format]);
   const isSideBySide = contentWidth > 2 * OPTIONS_WIDTH;
   const warning = warnings.filter(Boolean).join(' ');
   const count = laidOut?.pages.length ?? 0;

@@ -21,6 +21,12 @@ export function pdfJob({ document: { title }, pages }: LaidOut): PdfJob {
   return { name: `${safeName(title)}.pdf`, html: toHtml(title, pages), landscape: isLandscape(pages) };
 }
 
+/** Evaluating the docx library takes longer than writing one sheet, so it starts when `format` is chosen. */
+export function preloadWriter(format: Format): void {
+  // `share` reports a failure to load it.
+  if (format === 'docx') import('docx').catch(() => {});
+}
+
 export async function share(
   devices: OutputDevices,
   laidOut: LaidOut,

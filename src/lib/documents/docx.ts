@@ -13,7 +13,7 @@ import { sum } from '@/lib/collections';
 import { paper, paperSize } from '@/theme/paper';
 import { insertGridRows } from './docxRows';
 import { styleId, twips, wordStyles } from './docxStyles';
-import { type Box, type Grid, LOOKS, type Page, type Part, type Row } from './page';
+import type { Page, Part } from './page';
 import { printable } from './plainText';
 import type { OnProgress } from './steps';
 

@@ -67,7 +67,7 @@ export async function insertGridRows(
   });
   for (const [path, content] of Object.entries(unzipSync(docx))) {
     if (path.endsWith('/')) continue;
-    const entry = new ZipDeflate(path, { level: 3 });
+    const entry = new ZipDeflate(path, { level: 1, mem: 4 });
     zip.add(entry);
     if (path !== BODY_PATH) {
       entry.push(content, true);
