@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, type Tone, tones } from '@/theme/tokens';
 
@@ -11,9 +11,9 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ name, size = 18, color = colors.muted }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 18, color = colors.muted }: Props): ReactElement {
   return <Feather name={name} size={size} color={color} aria-hidden />;
-}
+});
 
 /** An icon in a tinted square or circle. */
 export function IconTile({

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, type Tone, tones } from '@/theme/tokens';
 import { layout } from './layout';
@@ -12,35 +12,43 @@ interface Props<T> extends Omit<ListProps<T>, 'renderItem'> {
   toneOf?: (item: T, index: number) => Tone | undefined;
 }
 
+// FlashList measures its first rows in batches, with a layout pass for each. The default is 2 rows.
+const DRAW_OPTIONS = { initialDrawBatchSize: 4 };
+
 /** One bordered, virtualised table with a tinted head. */
 export function Table<T>({ head, renderRow, toneOf, ...list }: Props<T>): ReactElement {
-  function renderItem(item: T, index: number): ReactElement {
-    const tone = toneOf?.(item, index);
-    return (
-      <>
-        {index === 0 && (
-          <View style={styles.head}>
-            <Text variant="label" color="secondary" style={layout.fill}>
-              {head[0]}
-            </Text>
-            <Text variant="label" color="secondary">
-              {head[1]}
-            </Text>
+  const [leftTitle, rightTitle] = head;
+  const lastIndex = list.items.length - 1;
+  const renderItem = useCallback(
+    (item: T, index: number): ReactElement => {
+      const tone = toneOf?.(item, index);
+      return (
+        <>
+          {index === 0 && (
+            <View style={styles.head}>
+              <Text variant="label" color="secondary" style={layout.fill}>
+                {leftTitle}
+              </Text>
+              <Text variant="label" color="secondary">
+                {rightTitle}
+              </Text>
+            </View>
+          )}
+          <View
+            style={[
+              styles.row,
+              index === lastIndex && styles.last,
+              tone && { backgroundColor: tones[tone].fill },
+            ]}
+          >
+            {renderRow(item, index)}
           </View>
-        )}
-        <View
-          style={[
-            styles.row,
-            index === list.items.length - 1 && styles.last,
-            tone && { backgroundColor: tones[tone].fill },
-          ]}
-        >
-          {renderRow(item, index)}
-        </View>
-      </>
-    );
-  }
-  return <List {...list} renderItem={renderItem} />;
+        </>
+      );
+    },
+    [leftTitle, rightTitle, lastIndex, renderRow, toneOf],
+  );
+  return <List {...list} renderItem={renderItem} overrideProps={DRAW_OPTIONS} />;
 }
 
 export function RowNumber({ value }: { value: number | string }): ReactElement {

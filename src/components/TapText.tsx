@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
     lineHeight: TOUCH,
     color: colors.text,
     textAlign: 'center',
-    overflow: 'hidden',
     userSelect: 'none',
   },
 });

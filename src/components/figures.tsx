@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, type Tone } from '@/theme/tokens';
 import { cardStyles } from './Card';
@@ -11,24 +11,33 @@ export interface Figure {
   value: string | number;
 }
 
+const FigureTile = memo(function FigureTile({
+  label,
+  value,
+  onDark,
+}: Figure & { onDark?: boolean }): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, onDark ? styles.darkTile : styles.lightTile]}
+    >
+      <Text variant="caption" color={onDark ? 'onDarkMuted' : 'muted'}>
+        {label}
+      </Text>
+      <Text variant={onDark ? 'section' : 'strong'} color={onDark ? 'onDark' : 'text'}>
+        {value}
+      </Text>
+    </View>
+  );
+});
+
 export function FigureTiles({ figures, onDark }: { figures: Figure[]; onDark?: boolean }): ReactElement {
   return (
     <View style={styles.tiles}>
-      {figures.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[styles.tile, onDark ? styles.darkTile : styles.lightTile]}
-        >
-          <Text variant="caption" color={onDark ? 'onDarkMuted' : 'muted'}>
-            {label}
-          </Text>
-          <Text variant={onDark ? 'section' : 'strong'} color={onDark ? 'onDark' : 'text'}>
-            {value}
-          </Text>
-        </View>
+      {figures.map((figure) => (
+        <FigureTile key={figure.label} {...figure} onDark={onDark} />
       ))}
     </View>
   );

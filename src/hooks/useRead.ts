@@ -1,5 +1,5 @@
 import { hashKey, type QueryKey, useQuery } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import { useEffect, useMemo } from 'react';
 import type { Work } from '@/lib/db/database';
 import { useServices } from './useServices';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { Animated, type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, type NativeScrollEvent, ScrollView, StyleSheet, type TextStyle, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -10,6 +10,7 @@ import { type Span, useVisibleSpan } from './useVisibleSpan';
 /** The columns to draw, and how wide each is. The lead is drawn before them while `first` is 0. */
 export interface ColumnSpan extends Span {
   width: number;
+  cellStyle: TextStyle;
 }
 
 interface Props<R> {
@@ -44,6 +45,8 @@ function PlainStrip<R, C>({ row, columns, top, left, height, render }: StripProp
 const Strip = memo(PlainStrip) as typeof PlainStrip;
 
 const MAX_COLUMN_WIDTH = 180;
+/** The height of the headers and toolbars around a grid, assumed until its viewport is measured. */
+const ESTIMATED_CHROME_HEIGHT = 260;
 
 /** Moves the heads with the columns on the UI thread, so they stay aligned while JavaScript is busy. */
 function useHeadSync(onOffset: (offset: number) => void): {
@@ -79,23 +82,28 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
     minColumnWidth,
     Math.min(MAX_COLUMN_WIDTH, Math.floor((viewport - leadWidth) / columnCount)),
   );
+  const [viewportHeight, setViewportHeight] = useState(screen.height - ESTIMATED_CHROME_HEIGHT);
   const [down, scrollDown] = useVisibleSpan({
-    count: rows.length,
-    size: rowHeight,
-    viewport: screen.height,
-    lead: 0,
-    spare: 10,
+    itemCount: rows.length,
+    itemSize: rowHeight,
+    viewportSize: viewportHeight,
+    leadSize: 0,
+    overscan: 6,
   });
   const [{ first, end }, scrollAcross] = useVisibleSpan({
-    count: columnCount,
-    size: width,
-    viewport,
-    lead: leadWidth,
-    spare: 2,
+    itemCount: columnCount,
+    itemSize: width,
+    viewportSize: viewport,
+    leadSize: leadWidth,
+    overscan: 2,
   });
 
   const { headTransform, onColumnsScroll } = useHeadSync(scrollAcross);
-  const columns = useMemo(() => ({ first, end, width }), [first, end, width]);
+  const { cellStyle } = useMemo(
+    () => StyleSheet.create({ cellStyle: { width, lineHeight: rowHeight - 1 } }),
+    [width, rowHeight],
+  );
+  const columns = useMemo(() => ({ first, end, width, cellStyle }), [first, end, width, cellStyle]);
   const heads = useMemo(() => renderHeads(columns), [renderHeads, columns]);
   const left = first === 0 ? 0 : leadWidth + first * width;
   const size = { width: leadWidth + columnCount * width, height: rows.length * rowHeight };
@@ -116,6 +124,9 @@ export function PinnedGrid<R>(props: Props<R>): ReactElement {
       </View>
       <ScrollView
         testID="grid-rows"
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height > 0 && setViewportHeight(nativeEvent.layout.height)
+        }
         scrollEventThrottle={1}
         onScroll={({ nativeEvent }) => scrollDown(nativeEvent.contentOffset.y)}
         contentContainerStyle={styles.across}
@@ -176,6 +187,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
     flexDirection: 'row',
+    alignItems: 'center',
     borderBottomWidth: 1,
     borderColor: colors.softBorder,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, space, type Swatch } from '@/theme/tokens';
+import { colors, levelSwatches, space, type Swatch } from '@/theme/tokens';
 import { layout } from '../layout';
 import { TapText } from '../TapText';
 import { Text } from '../Text';
@@ -61,20 +61,27 @@ export function NameCell({ name, label, onPress, children }: NameProps): ReactEl
 interface ValueProps {
   text: string;
   label: string;
+  /** One of `levelSwatches`. */
   swatch?: Swatch;
-  width: number;
-  height: number;
+  /** The grid's `cellStyle`. */
+  style: TextStyle;
   onPress: () => void;
 }
 
-export function ValueCell({ swatch, width, height, ...tap }: ValueProps): ReactElement {
+const swatchStyles = new Map<Swatch | undefined, TextStyle>(
+  levelSwatches.map((swatch) => [
+    swatch,
+    StyleSheet.create({ cell: { backgroundColor: swatch.fill, color: swatch.text } }).cell,
+  ]),
+);
+
+export function ValueCell({ text, label, swatch, style, onPress }: ValueProps): ReactElement {
   return (
     <TapText
-      {...tap}
-      style={[
-        styles.value,
-        { width, lineHeight: height - 1, backgroundColor: swatch?.fill, color: swatch?.text ?? colors.muted },
-      ]}
+      text={text}
+      label={label}
+      onPress={onPress}
+      style={[styles.value, style, swatchStyles.get(swatch)]}
     />
   );
 }
@@ -88,5 +95,5 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
   },
   name: { paddingLeft: space.sm, paddingRight: 2 },
-  value: { borderLeftWidth: 1, borderColor: colors.softBorder },
+  value: { borderLeftWidth: 1, borderColor: colors.softBorder, color: colors.muted },
 });

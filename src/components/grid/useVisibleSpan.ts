@@ -7,36 +7,47 @@ export interface Span {
 }
 
 interface Axis {
-  count: number;
-  size: number;
-  viewport: number;
+  itemCount: number;
+  itemSize: number;
+  viewportSize: number;
   /** Space before the first item. */
-  lead: number;
-  /** Items kept ready on each side. */
-  spare: number;
+  leadSize: number;
+  /** How many items are rendered beyond each edge of the viewport. */
+  overscan: number;
 }
 
-/** Which equal-sized items of a scrolling axis to draw, and the handler for its scroll offset. */
-export function useVisibleSpan({
-  count,
-  size,
-  viewport,
-  lead,
-  spare,
-}: Axis): [Span, (offset: number) => void] {
-  const [passed, setPassed] = useState(0);
-  // The first frame draws only what is seen. Spare items follow in small steps, so no tap waits for them.
-  const [ready, setReady] = useState(0);
-  useEffect(() => {
-    if (ready >= spare) return;
-    const timer = setTimeout(() => startTransition(() => setReady(ready + 2)), 80);
-    return () => clearTimeout(timer);
-  }, [ready, spare]);
+const OVERSCAN_STEP = 2;
+const OVERSCAN_DELAY_MS = 80;
 
-  const seen = Math.ceil(viewport / size) + 1;
-  const end = Math.min(count, Math.ceil(passed + 1 + (viewport - lead) / size));
+/** Returns which equal-sized items of a scrolling axis to render, and the handler for its scroll offset. */
+export function useVisibleSpan({
+  itemCount,
+  itemSize,
+  viewportSize,
+  leadSize,
+  overscan,
+}: Axis): [Span, (offset: number) => void] {
+  const [scrolledItemCount, setScrolledItemCount] = useState(0);
+
+  // The first frame has no overscan. It grows in small transitions, so that no tap waits for it.
+  const [currentOverscan, setCurrentOverscan] = useState(0);
+  useEffect(() => {
+    if (currentOverscan >= overscan) return;
+    const growOverscan = (): void => setCurrentOverscan(Math.min(overscan, currentOverscan + OVERSCAN_STEP));
+    const timer = setTimeout(() => startTransition(growOverscan), OVERSCAN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [currentOverscan, overscan]);
+
+  // After a rotation or a shorter list, the stored offset can be past the end until the next scroll event.
+  const viewportStart = Math.min(
+    scrolledItemCount - leadSize / itemSize,
+    itemCount - viewportSize / itemSize,
+  );
   return [
-    { first: Math.max(0, end - seen - 1 - ready), end: Math.min(count, end + ready) },
-    (offset) => setPassed(Math.max(0, Math.floor(offset / size))),
+    {
+      first: Math.max(0, Math.floor(viewportStart) - currentOverscan),
+      end: Math.min(itemCount, Math.ceil(viewportStart + viewportSize / itemSize) + currentOverscan),
+    },
+    (offset) => setScrolledItemCount(Math.max(0, Math.round(offset / itemSize))),
   ];
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { memo, type ReactElement, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { HeadCell, NameCell, useGridSizes, ValueCell } from '@/components/grid/cells';
 import { type ColumnSpan, PinnedGrid } from '@/components/grid/PinnedGrid';
 import { layout } from '@/components/layout';
@@ -23,8 +23,7 @@ interface CellProps {
   student: Student;
   criterion: Criterion;
   level: Level | undefined;
-  width: number;
-  height: number;
+  style: TextStyle;
   onTap: (studentId: string, criterionId: string) => void;
 }
 
@@ -33,11 +32,11 @@ const MarkCell = memo(function MarkCell({
   criterion,
   level,
   onTap,
-  ...size
+  style,
 }: CellProps): ReactElement {
   return (
     <ValueCell
-      {...size}
+      style={style}
       text={level ? levelSign(level, criterion.levels) : '·'}
       label={`${fullName(student)}, ${criterion.title}, ${level?.label ?? t`not assessed`}`}
       swatch={level && levelSwatch(level, criterion.levels)}
@@ -97,7 +96,6 @@ export function MarksGrid({
 }: Props): ReactElement {
   const sizes = useGridSizes();
   const { isWide } = useLayout();
-  const { rowHeight } = sizes;
   const average = formatNumber(meanOf(rows.map(({ score }) => score)));
 
   const renderHeads = useCallback(
@@ -128,7 +126,7 @@ export function MarksGrid({
   );
 
   const renderCells = useCallback(
-    ({ student, marks, counts }: SheetRow, { first, end, width }: ColumnSpan) => (
+    ({ student, marks, counts }: SheetRow, { first, end, cellStyle }: ColumnSpan) => (
       <>
         {first === 0 && <ParticipationCounter student={student} counts={counts} onTap={onParticipation} />}
         {scale.criteria.slice(first, end).map((criterion) => (
@@ -137,14 +135,13 @@ export function MarksGrid({
             student={student}
             criterion={criterion}
             level={levelOf(criterion, marks)}
-            width={width}
-            height={rowHeight}
+            style={cellStyle}
             onTap={onCell}
           />
         ))}
       </>
     ),
-    [scale, rowHeight, onCell, onParticipation],
+    [scale, onCell, onParticipation],
   );
 
   return (

@@ -1,27 +1,62 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/Button';
 import { PageFrame, PageHeader } from '@/components/Page';
 import { type Tab, UnderlineTabs } from '@/components/UnderlineTabs';
-import { useActiveYear } from '@/features/schoolYear/useActiveYear';
+import { getActiveYear } from '@/features/schoolYear/repository';
 import { useLayout } from '@/hooks/useLayout';
+import { useRead } from '@/hooks/useRead';
 import { dotted } from '@/lib/text';
 import { colors } from '@/theme/tokens';
-import { useClass, useClassId } from './useClass';
+import { getClass } from './repository';
+import { useClassId } from './useClass';
 
 const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.page } };
 
-function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId: string }): ReactElement {
-  const schoolClass = useClass(classId).data;
-  const activeYear = useActiveYear().data;
-  const { isShort, isWide } = useLayout();
-  const isOneLine = isShort && isWide;
+/** `tabBar` is given when the tabs share the header's row. */
+const ClassHeader = memo(function ClassHeader({
+  classId,
+  tabBar,
+}: {
+  classId: string;
+  tabBar?: ReactElement;
+}): ReactElement {
+  const [schoolClass, activeYear] =
+    useRead(['classHeader', classId], (db) => Promise.all([getClass(db, classId), getActiveYear(db)])).data ??
+    [];
   const inactiveYear = schoolClass?.year.active === false && schoolClass.schoolYear;
+  return (
+    <PageHeader
+      title={schoolClass?.name ?? ''}
+      subtitle={tabBar ? '' : dotted(schoolClass?.subject, inactiveYear)}
+      actions={
+        <>
+          {tabBar && <View style={styles.inline}>{tabBar}</View>}
+          {activeYear && schoolClass && schoolClass.schoolYear < activeYear.name && (
+            <Badge label={t`Archived`} tone="warning" />
+          )}
+          <IconButton
+            icon="printer"
+            label={t`Export`}
+            onPress={() => router.push(`/class/${classId}/export`)}
+          />
+          <IconButton
+            icon="edit-2"
+            label={t`Edit class`}
+            onPress={() => router.push(`/class/${classId}/edit`)}
+          />
+        </>
+      }
+    />
+  );
+});
 
+function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId: string }): ReactElement {
+  const { isShort, isWide } = useLayout();
   const tabs: Tab<string>[] = [
     { value: 'students', label: t`Students`, icon: 'users' },
     { value: 'assess', label: t`Assess`, icon: 'check-square' },
@@ -29,7 +64,7 @@ function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId:
     { value: 'plan', label: t`Plan`, icon: 'calendar' },
     { value: 'reports', label: t`Reports`, icon: 'bar-chart-2' },
   ];
-  const bar = (
+  const tabBar = (
     <UnderlineTabs
       tabs={tabs}
       value={state.routes[state.index]?.name ?? ''}
@@ -37,31 +72,11 @@ function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId:
     />
   );
 
+  if (isShort && isWide) return <ClassHeader classId={classId} tabBar={tabBar} />;
   return (
     <View>
-      <PageHeader
-        title={schoolClass?.name ?? ''}
-        subtitle={isOneLine ? '' : dotted(schoolClass?.subject, inactiveYear)}
-        actions={
-          <>
-            {isOneLine && <View style={styles.inline}>{bar}</View>}
-            {schoolClass && activeYear && schoolClass.schoolYear < activeYear.name && (
-              <Badge label={t`Archived`} tone="warning" />
-            )}
-            <IconButton
-              icon="printer"
-              label={t`Export`}
-              onPress={() => router.push(`/class/${classId}/export`)}
-            />
-            <IconButton
-              icon="edit-2"
-              label={t`Edit class`}
-              onPress={() => router.push(`/class/${classId}/edit`)}
-            />
-          </>
-        }
-      />
-      {!isOneLine && bar}
+      <ClassHeader classId={classId} />
+      {tabBar}
     </View>
   );
 }

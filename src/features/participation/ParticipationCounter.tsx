@@ -1,14 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '@/components/layout';
+import { StyleSheet } from 'react-native';
 import { TapText } from '@/components/TapText';
 import { Text } from '@/components/Text';
 import { fullName, type Student } from '@/features/students/student';
 import { colors, radius, TOUCH } from '@/theme/tokens';
 import { type Counts, countsLabel, type Delta, shownTotal } from './counts';
 
-const TOTAL_WIDTH = 40;
+const TOTAL_WIDTH = 44;
 export const COUNTER_WIDTH = 2 * TOUCH + TOTAL_WIDTH;
 
 interface Props {
@@ -17,6 +16,7 @@ interface Props {
   onTap: (studentId: string, delta: Delta) => void;
 }
 
+/** Three text views for the parent's row, with no wrapper, since a grid renders one counter per student. */
 export const ParticipationCounter = memo(function ParticipationCounter({
   student,
   counts,
@@ -25,39 +25,40 @@ export const ParticipationCounter = memo(function ParticipationCounter({
   const name = fullName(student);
   const total = shownTotal(counts);
   return (
-    <View style={layout.tightRow}>
+    <>
       <TapText
         text="−"
         label={t`Minus for ${name}`}
         onPress={() => onTap(student.id, -1)}
         style={styles.minus}
       />
-      <View
-        accessible
+      <Text
+        variant="strong"
         role="group"
         aria-label={`${t`Participation of ${name}`}: ${total}, ${countsLabel(counts)}`}
+        allowFontScaling={false}
         style={styles.total}
       >
-        <Text variant="strong">{total}</Text>
+        {total}
         {counts.minus > 0 && (
-          <Text variant="fine" color="muted" numberOfLines={1} allowFontScaling={false} style={styles.counts}>
-            {countsLabel(counts)}
+          <Text variant="fine" color="muted" allowFontScaling={false} style={styles.counts}>
+            {`\n${countsLabel(counts)}`}
           </Text>
         )}
-      </View>
+      </Text>
       <TapText
         text="+"
         label={t`Plus for ${name}`}
         onPress={() => onTap(student.id, 1)}
         style={styles.plus}
       />
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   minus: { fontSize: 20, color: colors.secondary },
   plus: { fontSize: 20, color: colors.primary, backgroundColor: colors.wash, borderRadius: radius.control },
-  total: { width: TOTAL_WIDTH, alignItems: 'center' },
-  counts: { fontSize: 10 },
+  total: { width: TOTAL_WIDTH, textAlign: 'center', lineHeight: 18 },
+  counts: { fontSize: 10, lineHeight: 13 },
 });

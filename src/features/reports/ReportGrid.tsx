@@ -47,25 +47,23 @@ export function ReportGrid({
 }: Props): ReactElement {
   const { gutter } = useLayout();
   const { minColumnWidth, ...sizes } = useGridSizes();
-  const { rowHeight } = sizes;
   const names = getGridNames(rows.map(({ student }) => student));
 
   const renderCells = useCallback(
-    (row: SummaryRow, { first, end, width }: ColumnSpan) =>
+    (row: SummaryRow, { first, end, cellStyle }: ColumnSpan) =>
       columns.slice(first, end).map((column) => {
         const cell = column.cellOf(row);
         return (
           <ValueCell
             key={column.key}
-            width={width}
-            height={rowHeight}
+            style={cellStyle}
             label={`${fullName(row.student)}, ${column.title}, ${cell.text}`}
             onPress={() => openProfile(row.student.id)}
             {...cell}
           />
         );
       }),
-    [columns, rowHeight],
+    [columns],
   );
 
   return (

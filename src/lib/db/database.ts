@@ -22,7 +22,7 @@ export interface Statement extends PromiseLike<unknown> {
 
 /** All work waits in one queue, in the order asked. Never call these from inside one another. */
 export interface Database {
-  /** No write runs between the queries of one read. */
+  /** No write runs between the queries of one read. Reads that are adjacent in the queue run concurrently. */
   read: <T>(work: Work<T>) => Promise<T>;
   /** One transaction. */
   write: <T>(work: Work<T>) => Promise<T>;
@@ -34,6 +34,8 @@ export interface Database {
 }
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  // This is the only connection, so it keeps its file lock instead of taking one per statement.
+  await driver.exec('PRAGMA locking_mode = EXCLUSIVE;');
   await driver.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;');
   // A 32 MB page cache holds a school year; the default is 2 MB.
   await driver.exec('PRAGMA cache_size = -32768;');
@@ -46,25 +48,32 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   });
 
   const listeners = new Set<() => void>();
-  let last: Promise<unknown> = Promise.resolve();
+  let allJobs: Promise<unknown> = Promise.resolve();
+  let exclusiveJobs = allJobs;
 
-  function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const result = last.then(job);
-    last = result.catch(() => {});
+  function enqueueExclusive<T>(job: () => Promise<T>): Promise<T> {
+    const result = allJobs.then(job);
+    allJobs = exclusiveJobs = result.catch(() => {});
+    return result;
+  }
+
+  function enqueueRead<T>(work: Work<T>): Promise<T> {
+    const result = exclusiveJobs.then(() => work(db));
+    allJobs = Promise.allSettled([allJobs, result]).then(() => {});
     return result;
   }
 
   async function enqueueWrite<T>(job: () => Promise<T>): Promise<T> {
-    const result = await enqueue(job);
+    const result = await enqueueExclusive(job);
     listeners.forEach((listener) => listener());
     return result;
   }
 
   return {
-    read: (work) => enqueue(() => work(db)),
+    read: enqueueRead,
     write: (work) => enqueueWrite(() => inTransaction(driver, () => work(db))),
     writeOne: (build) => enqueueWrite(async () => void (await build(db).run())),
-    compact: () => enqueue(() => driver.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
+    compact: () => enqueueExclusive(() => driver.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
     onWrite: (listener) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);

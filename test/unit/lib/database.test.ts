@@ -48,3 +48,20 @@ test('a database from a newer release is left alone', async () => {
   await driver.exec('PRAGMA user_version = 99');
   await expect(migrate(driver)).rejects.toThrow('Update the app first');
 });
+
+test('a write waits for every earlier read, and a later read waits for the write', async () => {
+  const database = await testDatabase();
+  const events = [];
+  let finishSlowRead;
+  const slowReadGate = new Promise((resolve) => (finishSlowRead = resolve));
+
+  void database.read(() => slowReadGate.then(() => events.push('slow read')));
+  const fastRead = database.read(async () => events.push('fast read'));
+  void database.write(async () => events.push('write'));
+  const laterRead = database.read(async () => events.push('later read'));
+  await fastRead;
+  setTimeout(finishSlowRead);
+  await laterRead;
+
+  expect(events).toEqual(['fast read', 'slow read', 'write', 'later read']);
+});
