@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@/lib/db/database';
+import { openDatabase, type SqlDriver } from '@/lib/db/database';
 import { openSqlite } from '@/lib/device/core/sqlite';
 import { UserError } from '@/lib/errors';
 import { loadAskedSample, offerSample } from '../sample/offerSample';
@@ -9,6 +9,8 @@ declare global {
     sql: SqlDriver['all'];
     /** How many of the app's statements are running. Tests wait for 0 before they reload the page. */
     runningStatementCount: number;
+    /** SQL and parameters that a test sets before the page loads, to run once the database is open. */
+    seedStatements?: Parameters<SqlDriver['run']>[];
   }
 }
 
@@ -35,12 +37,19 @@ async function countWhileRunning<T>(statement: Promise<T>): Promise<T> {
   }
 }
 
+async function runSeedStatements(driver: SqlDriver): Promise<void> {
+  if (!window.seedStatements) return;
+  await openDatabase(driver);
+  for (const [sql, params] of window.seedStatements) await driver.run(sql, params);
+}
+
 /** The real SQLite, which a browser lets only one tab open. */
 export async function openBrowserDatabase(): Promise<SqlDriver> {
   isOnlyTab ||= await claimTab();
   if (!isOnlyTab) throw new UserError('Çetele is open in another tab. Close that tab, then try again.');
   const driver = await openSqlite();
   await loadAskedSample(driver);
+  await runSeedStatements(driver);
   offerSample(driver);
   window.sql = (sql, params = []) => driver.all(sql, params);
   window.runningStatementCount = 0;

@@ -66,6 +66,7 @@ export default function ReorderList({ items, onChange }: Props): ReactElement {
           renderItem={renderItem}
           rowGap={space.xs}
           customHandle
+          dragActivationDelay={0}
           overDrag="vertical"
           activeItemScale={1.02}
           scrollableRef={scroller}

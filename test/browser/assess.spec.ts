@@ -14,7 +14,7 @@ import {
   text,
   TODAY,
 } from './support/app';
-import { seedClasses } from './support/export';
+import { seedClasses } from './support/seed';
 import { chooseReadyScale, fillGrid, getCell, getScoreCell, runScaleAction } from './support/grid';
 import { startTapCounter } from './support/taps';
 

@@ -6,40 +6,46 @@ import { listRoutePatterns, loadSampleSchool, waitUntilLoaded } from './support/
 test.use({ locale: 'tr-TR' });
 test.describe.configure({ timeout: 300_000 });
 
-/** Visits every route in Turkish at the largest text size, and returns the faults that `findFaults` reports. */
-async function collectFaults(page, findFaults) {
+const VIEWPORTS = [
+  { width: 1024, height: 768 },
+  { width: 320, height: 640 },
+];
+
+async function findAxeViolations(page) {
+  // A document preview is a frame without scripts, where axe cannot run.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .exclude('iframe')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} ${nodes[0].html}`);
+}
+
+async function findFaultsAt(page, viewport) {
+  await page.setViewportSize(viewport);
+  // Lists measure themselves again over several frames after a resize.
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
+  });
+  return (await page.evaluate(findLayoutFaults)).map((fault) => `at ${viewport.width} wide, ${fault}`);
+}
+
+test('every route is accessible in Turkish at the largest text size, on a small phone and a tablet', async ({
+  page,
+}) => {
   const toUrl = await loadSampleSchool(page);
   await page.goto('/settings');
   await control(page, 'radio', 'En büyük').click();
-  const faults = [];
   for (const pattern of listRoutePatterns()) {
     await page.goto(toUrl(pattern));
     await waitUntilLoaded(page);
-    faults.push(...(await findFaults()).map((fault) => `${pattern}: ${fault}`));
+    expect.soft(await findAxeViolations(page), pattern).toEqual([]);
+    for (const viewport of VIEWPORTS)
+      await expect.poll(() => findFaultsAt(page, viewport), pattern).toEqual([]);
   }
-  return faults;
-}
-
-test('axe finds no serious violation on any route', async ({ page }) => {
-  const faults = await collectFaults(page, async () => {
-    // A document preview is a frame without scripts, where axe cannot run.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
-    return violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id} ${nodes[0].html}`);
-  });
-  expect(faults).toEqual([]);
 });
-
-for (const viewport of [
-  { width: 320, height: 640 },
-  { width: 1024, height: 768 },
-]) {
-  test(`no route has a layout fault at ${viewport.width} wide`, async ({ page }) => {
-    await page.setViewportSize(viewport);
-    expect(await collectFaults(page, () => page.evaluate(findLayoutFaults))).toEqual([]);
-  });
-}
 
 test('the layout check reports each kind of fault', async ({ page }) => {
   await page.setContent(`<div id="root">

@@ -1,6 +1,8 @@
 import { scaleOf, studentsOf, times } from '../support/classSeed';
 import { button, control, dialog, expect, field, select, tap, test, text } from './support/app';
-import { preview, seedClasses, shareAs, skipNames } from './support/export';
+import { preview, shareAs, skipNames } from './support/export';
+import { seedClasses } from './support/seed';
+import { startTapCounter } from './support/taps';
 
 const A4 = [210, 297];
 
@@ -134,9 +136,7 @@ test("eight classes' term paperwork takes six taps or fewer from Home", async ({
   const classNames = [...'ABCDEFGH'].map((letter) => `7-${letter}`);
   const tasks = [{ title: 'Volcano', scale: 0, marks: [[4, 4]], progress: [{}] }];
   await seedClasses(page, ...classNames.map((name) => ({ ...marked(2, 2), id: name, name, tasks })));
-  let tapCount = 0;
-  await page.exposeFunction('countTap', () => tapCount++);
-  await page.addInitScript(() => addEventListener('pointerdown', () => window.countTap(), true));
+  const getTapCount = await startTapCounter(page);
   await page.goto('/');
 
   await tap(page, 'Export the term');
@@ -148,5 +148,5 @@ test("eight classes' term paperwork takes six taps or fewer from Home", async ({
       ['LAB WORK', 'VOLCANO'].map((title) => `CLASS ${name} SCIENCE COURSE TERM 1 ${title}`),
     ),
   );
-  expect(tapCount).toBe(4);
+  expect(getTapCount()).toBe(4);
 });

@@ -1,7 +1,8 @@
 // Every expected figure is a literal, calculated without the app's code.
 import { levelsOf, scaleOf } from '../support/classSeed';
 import { button, dialog, expect, figure, openTab, select, tap, test } from './support/app';
-import { seedClasses, shareAs } from './support/export';
+import { shareAs } from './support/export';
+import { seedClasses } from './support/seed';
 
 const SEED = {
   names: { schoolName: 'Atatürk Ortaokulu' },

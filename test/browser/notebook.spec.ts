@@ -1,6 +1,6 @@
 import { SMALL_CLASS } from '../support/smallClass';
 import { button, control, dialog, expect, figure, openTab, tap, test, text, TODAY } from './support/app';
-import { seedClasses } from './support/export';
+import { seedClasses } from './support/seed';
 import { fillGrid, getCell, getScoreCell } from './support/grid';
 
 const PLAN = [

@@ -1,6 +1,6 @@
 import { SMALL_CLASS } from '../support/smallClass';
 import { control, dialog, expect, field, openTab, sql, tap, test, text } from './support/app';
-import { seedClasses } from './support/export';
+import { seedClasses } from './support/seed';
 
 test.beforeEach(async ({ page }) => {
   await seedClasses(page, { ...SMALL_CLASS, notes: [{ kind: 'guidance', body: 'A private matter' }] });

@@ -1,7 +1,7 @@
 import { scaleOf } from '../support/classSeed';
 import { RUBRIC, SMALL_CLASS } from '../support/smallClass';
 import { control, dialog, expect, figure, openTab, tap, test } from './support/app';
-import { seedClasses } from './support/export';
+import { seedClasses } from './support/seed';
 
 async function openReports(page, overrides = {}) {
   await seedClasses(page, { ...SMALL_CLASS, rounds: [{ marks: [[4, 2], [1]] }], ...overrides });

@@ -55,7 +55,8 @@ async function readClassCounts(page, schoolYear) {
 test('school year: subject teacher', async ({ page }) => {
   const school = schoolClasses(20);
   const classNames = ['7-A', '7-B', '7-C', '7-D', '8-A', '8-B', '8-C', '8-D'];
-  const [leaver, mover] = school.find(({ name }) => name === '7-A').students.map(getFullName);
+  const { students } = school.find(({ name }) => name === '7-A');
+  const [leaver, mover] = students.map(getFullName);
 
   await test.step('September: 8 classes with students, a plan and a scale in at most 40 taps', async () => {
     const getTapCount = await startTapCounter(page);
@@ -104,18 +105,19 @@ test('school year: subject teacher', async ({ page }) => {
     expect(await dumpTables(page)).toEqual(expectedTables);
   });
 
-  await test.step('September: grade 7 moves up, grade 8 keeps its plan, and no marks are carried', async () => {
+  await test.step('September: grade 7 moves up into the plan of grade 8, and no marks are carried', async () => {
     await startNextYear(page);
-    const counts = await readClassCounts(page, '2027-2028');
-    expect(counts.filter(({ weeks }) => weeks === 0).map(({ students }) => students)).toEqual([
-      35, 37, 36, 36,
+    const carried = { weeks: 37, scales: 1, marks: 0 };
+    expect(await readClassCounts(page, '2027-2028')).toEqual([
+      { name: '8-A', students: 35, ...carried },
+      { name: '8-B', students: 37, ...carried },
+      { name: '8-C', students: 36, ...carried },
+      { name: '8-D', students: 36, ...carried },
     ]);
-    expect(counts.filter(({ weeks }) => weeks > 0).map(({ students }) => students)).toEqual([0, 0, 0, 0]);
-    expect(counts.map(({ scales, marks }) => [scales, marks])).toEqual(Array(8).fill([1, 0]));
   });
 
   await test.step("the moved student's profile keeps the earlier scores", async () => {
-    await openProfileBySearch(page, mover);
+    await openProfileBySearch(page, students[1]);
     await expect(button(page, '7-A Science')).toContainText('Average 80');
     await expect(button(page, '7-B Science')).toContainText('Average 60');
   });
@@ -201,7 +203,7 @@ test('school year: class teacher', async ({ page }) => {
     expect(counts.slice(0, 6)).toEqual(
       Array(6).fill({ name: '3-A', students: 27, weeks: 0, scales: 1, marks: 0 }),
     );
-    await openProfileBySearch(page, child);
+    await openProfileBySearch(page, students[2]);
     await openTab(page, 'Notes');
     await expect(page.getByText('Reads fluently now')).toHaveCount(1);
   });

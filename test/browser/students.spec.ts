@@ -1,6 +1,6 @@
 import { SMALL_CLASS } from '../support/smallClass';
 import { button, control, dialog, expect, field, sql, tap, test, text } from './support/app';
-import { seedClasses } from './support/export';
+import { seedClasses } from './support/seed';
 
 test.beforeEach(async ({ page }) => {
   await seedClasses(page, {
@@ -20,9 +20,14 @@ test('dragging a handle reorders the students', async ({ page }) => {
   const handle = control(page, 'img', 'Drag Ali Kaya');
   await handle.hover();
   const start = await handle.boundingBox();
-  await page.mouse.down();
-  // The row scales up once the press has activated the drag.
-  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(start.width);
+  // The list ignores presses until it has measured its rows. A dragged row scales up.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).width, { timeout: 2000 })
+      .toBeGreaterThan(start.width);
+  }).toPass({ timeout: 15_000 });
   await page.mouse.move(start.x + 22, start.y + 140, { steps: 15 });
   await expect
     .poll(async () => (await control(page, 'img', 'Drag Çağrı Öz').boundingBox()).y)

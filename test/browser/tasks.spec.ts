@@ -1,6 +1,6 @@
 import { SMALL_CLASS } from '../support/smallClass';
 import { button, control, dialog, expect, field, figure, select, tap, test } from './support/app';
-import { seedClasses } from './support/export';
+import { seedClasses } from './support/seed';
 
 const TASK = { title: 'Volcano', steps: '["Draft","Final"]', progress: [{}, {}, {}] };
 

@@ -15,7 +15,15 @@ import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { today } from '@/lib/dates';
 import { goHome } from '@/lib/navigation';
-import { type Fate, followingYear, nameMovedUp, possibleFates, startYear, usualFate } from './rollOver';
+import {
+  type Fate,
+  findIncomingClass,
+  followingYear,
+  nameMovedUp,
+  possibleFates,
+  startYear,
+  usualFate,
+} from './rollOver';
 
 interface Props {
   oldYear: string;
@@ -61,9 +69,12 @@ function NewYear({ oldYear, newYear, classes, prepared }: Props): ReactElement {
       <Columns minWidth={340}>
         {plans.map(({ source, fate }) => {
           const name = nameMovedUp(source);
+          const incomingName = findIncomingClass(source, plans)?.name;
           const hints = {
             moveUp: t`Becomes ${name}, with the same students and scales.`,
-            newStudents: t`Keeps its scales and its plan, re-dated, with an empty list.`,
+            newStudents: incomingName
+              ? t`Keeps its scales and its plan, re-dated, for the students of ${incomingName}.`
+              : t`Keeps its scales and its plan, re-dated, with an empty list.`,
             end: t`Stays in the archive only.`,
           };
           return (

@@ -33,33 +33,51 @@ export function nameMovedUp({ name, gradeLevel }: SchoolClass): string {
     : name;
 }
 
-async function carryOver(db: Db, source: SchoolClass, fate: Fate, schoolYear: string): Promise<void> {
-  const movesUp = fate === 'moveUp';
-  const classId = await createClass(db, {
-    ...source,
-    schoolYear,
-    ...(movesUp && { name: nameMovedUp(source), gradeLevel: source.gradeLevel + 1 }),
-  });
-  if (movesUp)
-    await addStudents(
-      db,
-      classId,
-      (await listStudents(db, source.id)).filter(({ active }) => active),
-    );
-  else await copyPlan(db, source.id, classId);
+interface ClassTransition {
+  source: SchoolClass;
+  fate: Fate;
+}
 
-  for (const scale of await listScales(db, source.id)) {
-    // A scale made of last grade's outcomes is no use in the next.
-    if (!movesUp || scale.criteria.some(({ outcomeId }) => !outcomeId)) await copyScale(db, scale, classId);
+/** The class that moves up into the name, grade and subject of `target`, as 7-A does into 8-A. */
+export function findIncomingClass(
+  target: SchoolClass,
+  transitions: ClassTransition[],
+): SchoolClass | undefined {
+  return transitions.find(
+    ({ source, fate }) =>
+      fate === 'moveUp' &&
+      source.gradeLevel + 1 === target.gradeLevel &&
+      source.subject === target.subject &&
+      nameMovedUp(source) === target.name,
+  )?.source;
+}
+
+async function copyStudentsAndScales(db: Db, sourceId: string, targetId: string): Promise<void> {
+  const activeStudents = (await listStudents(db, sourceId)).filter(({ active }) => active);
+  await addStudents(db, targetId, activeStudents);
+  for (const scale of await listScales(db, sourceId)) {
+    // A scale whose criteria are all outcomes of the previous grade is not carried.
+    if (scale.criteria.some(({ outcomeId }) => !outcomeId)) await copyScale(db, scale, targetId);
   }
 }
 
 /** Starts a year, which archives those before it. No marks are carried. */
-export async function startYear(
-  db: Db,
-  schoolYear: string,
-  plans: { source: SchoolClass; fate: Fate }[],
-): Promise<void> {
+export async function startYear(db: Db, schoolYear: string, transitions: ClassTransition[]): Promise<void> {
   await activateYear(db, schoolYear);
-  for (const { source, fate } of plans) if (fate !== 'end') await carryOver(db, source, fate, schoolYear);
+
+  // A class that moves up joins the restarted class of its new name, and so gets that grade's plan.
+  const restartedIdsByIncomingId = new Map<string, string>();
+  for (const { source } of transitions.filter(({ fate }) => fate === 'newStudents')) {
+    const classId = await createClass(db, { ...source, schoolYear });
+    await copyPlan(db, source.id, classId);
+    for (const scale of await listScales(db, source.id)) await copyScale(db, scale, classId);
+    const incoming = findIncomingClass(source, transitions);
+    if (incoming) restartedIdsByIncomingId.set(incoming.id, classId);
+  }
+
+  for (const { source } of transitions.filter(({ fate }) => fate === 'moveUp')) {
+    const fields = { ...source, schoolYear, name: nameMovedUp(source), gradeLevel: source.gradeLevel + 1 };
+    const classId = restartedIdsByIncomingId.get(source.id) ?? (await createClass(db, fields));
+    await copyStudentsAndScales(db, source.id, classId);
+  }
 }

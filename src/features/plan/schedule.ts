@@ -28,7 +28,7 @@ function isContinuous(numbers: number[]): boolean {
 }
 
 /** Which teaching week of their year each of these weeks is. They are in date order. */
-export function numberWeeks(weeks: readonly Dated[], calendar: Calendar): number[] {
+function numberWeeks(weeks: readonly Dated[], calendar: Calendar): number[] {
   const numbers = calendarNumbers(weeks, slotsOf(calendar));
   if (isContinuous(numbers)) {
     // An estimated opening day may be a week early.

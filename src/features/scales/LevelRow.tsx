@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { colors, radius, space, type Swatch } from '@/theme/tokens';
 
-export function LevelSign({ sign, swatch }: { sign: string; swatch: Swatch }): ReactElement {
+function LevelSign({ sign, swatch }: { sign: string; swatch: Swatch }): ReactElement {
   return (
     <Text variant="strong" style={[styles.sign, { backgroundColor: swatch.fill, color: swatch.text }]}>
       {sign}

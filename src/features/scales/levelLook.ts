@@ -12,7 +12,7 @@ export function levelSign(level: LevelDraft, levels: LevelDraft[]): string {
 }
 
 /** The colour for a height from 0 to 1. */
-export function swatchAt(height: number): Swatch {
+function swatchAt(height: number): Swatch {
   return levelSwatches[Math.round(height * (levelSwatches.length - 1))] ?? levelSwatches[0];
 }
 

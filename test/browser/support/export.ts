@@ -1,14 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { seedStatements } from '../../support/classSeed';
 import { readDocx, readXlsx } from '../../support/readDocuments';
-import { control, dialog, sql, tap } from './app';
-
-/** Opens the app and stores classes that are written out as plain data. Go to a route afterwards. */
-export async function seedClasses(page, ...seeds) {
-  await page.goto('/');
-  await page.getByRole('button').first().waitFor();
-  for (const [query, params] of seeds.flatMap(seedStatements)) await sql(page, query, params);
-}
+import { control, dialog, tap } from './app';
 
 /** Declines the first document's question for the school's names. */
 export const skipNames = (page) => tap(dialog(page), 'Not now');
@@ -16,7 +8,7 @@ export const skipNames = (page) => tap(dialog(page), 'Not now');
 export const preview = (page) => page.frameLocator('iframe[title="Preview"]');
 
 /** Each page's size and text. `lines` joins what stands at one height, so a table's row is one line. */
-export async function readPdf(bytes) {
+async function readPdf(bytes) {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
   const pages = [];
@@ -35,7 +27,7 @@ export async function readPdf(bytes) {
 }
 
 /** Taps Share, and gives the file that comes. */
-export async function shareFile(page) {
+async function shareFile(page) {
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share')]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

@@ -108,8 +108,8 @@ export async function startNextYear(page) {
   await expect(control(page, 'button', 'School year: 2027-2028')).toBeVisible();
 }
 
-export async function openProfileBySearch(page, name) {
+export async function openProfileBySearch(page, { schoolNo, firstName, lastName }) {
   await tap(page, 'Search');
-  await page.getByRole('searchbox').fill(name);
-  await tap(page, name);
+  await page.getByRole('searchbox').fill(schoolNo);
+  await tap(page, `${firstName} ${lastName}, No. ${schoolNo}`);
 }

@@ -177,7 +177,7 @@ test('a process killed before any statement of a restore leaves every row on dis
   const snapshotPaths = [];
   database.driver.fail = () => {
     snapshotPaths.push(path.join(directory, `${snapshotPaths.length}.db`));
-    copyFileSync(databasePath, snapshotPaths.at(-1));
+    for (const suffix of ['', '-wal']) copyFileSync(databasePath + suffix, snapshotPaths.at(-1) + suffix);
   };
   await restoreBackup(database, await createBackup(await createSchoolDatabase({ id: 'other' })));
   database.driver.connection.close();

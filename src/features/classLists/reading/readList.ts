@@ -46,7 +46,7 @@ function isAnnualPlan({ rows }: Sheet): boolean {
   );
 }
 
-export function readSheets(sheets: Sheet[], fileName?: string): FoundClass[] {
+function readSheets(sheets: Sheet[], fileName?: string): FoundClass[] {
   const listSheets = sheets.filter((sheet) => !isAnnualPlan(sheet));
   if (listSheets.length < sheets.length && listSheets.every(({ rows }) => rows.length === 0))
     throw new UserError(
