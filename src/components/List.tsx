@@ -6,7 +6,7 @@ import { space } from '@/theme/tokens';
 
 export type ListRef<T> = FlashListRef<T>;
 
-export interface ListProps<T> extends Pick<FlashListProps<T>, 'initialScrollIndex' | 'overrideProps'> {
+export interface ListProps<T> extends Pick<FlashListProps<T>, 'overrideProps'> {
   items: readonly T[];
   keyOf: (item: T) => string;
   /** Rows are recycled, so they keep no state. While this function is stable, only changed items re-render. */

@@ -1,10 +1,11 @@
-import { dump, schoolStatements } from '../support/backup/school';
+import { schoolStatements } from '../support/backup/school';
 import { scaleOf } from '../support/classSeed';
 import { button, control, dialog, expect, field, figure, openTab, sql, tap, test, text } from './support/app';
 import {
   backUpNow,
   confirmRestore,
   connectDrive,
+  dumpTables,
   listDriveFiles,
   openFreshProfile,
   pickBackupFile,
@@ -28,8 +29,6 @@ async function openSeededApp(page, route) {
   for (const [query, params] of schoolStatements(SEED)) await sql(page, query, params);
   await page.goto(route);
 }
-
-const dumpTables = (page) => dump((query) => sql(page, query));
 
 test('acceptance 10: offline, a rubric grade and a parent-meeting note save, and the backup is queued', async ({
   page,

@@ -1,5 +1,4 @@
 import { schoolClasses } from '../../dev/sample/schoolList';
-import { dump } from '../support/backup/school';
 import {
   button,
   control,
@@ -14,6 +13,7 @@ import {
   test,
   text,
 } from './support/app';
+import { dumpTables } from './support/backup';
 import { confirmList, createTickedClasses, pickList, xlsFile } from './support/classLists';
 import { shareAs } from './support/export';
 import { chooseReadyScale, copyScaleToAllClasses } from './support/grid';
@@ -35,7 +35,6 @@ import { startTapCounter } from './support/taps';
 test.describe.configure({ timeout: 240_000 });
 
 const getFullName = ({ firstName, lastName }) => `${firstName} ${lastName}`;
-const dumpTables = (page) => dump((query) => sql(page, query));
 
 /** For each class of the year: its name and its counts of active students, plan weeks, scales and marks. */
 async function readClassCounts(page, schoolYear) {

@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { inform } from '@/components/dialogs/prompts';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { colors, space } from '@/theme/tokens';
 import type { Lock } from './lock';
 
@@ -21,11 +22,9 @@ function Unlocking({ lock }: { lock: Lock }): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
     void askOwner(lock);
-    if (process.env.EXPO_OS !== 'android') return;
-    // The back button must not reach the screen or dialog beneath.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
   }, [lock]);
+  // The back button must not reach the screen or dialog beneath.
+  useHardwareBack(() => true);
 
   return (
     <View style={styles.prompt}>

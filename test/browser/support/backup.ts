@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { button, dialog, expect, field, setToday, tap, text, TODAY } from './app';
+import { dump } from '../../support/backup/school';
+import { button, dialog, expect, field, setToday, sql, tap, text, TODAY } from './app';
 
 /** Returns an address at the stand-in Google that no other test uses. */
 export const createAccount = () => `${randomUUID()}@example.test`;
+
+export const dumpTables = (page) => dump((query) => sql(page, query));
 
 export async function listDriveFiles(page, account) {
   const port = Number(new URL(page.url()).port) + 1;
