@@ -77,6 +77,25 @@ test("with one cell dropped, no student silently gets another's number", () => {
   );
 });
 
+test('columns that each lack a cell give only red rows when the counter skips a value', () => {
+  const countedLayouts = layoutArbitrary.filter(
+    ({ fields, order }) => fields.includes('counter') && order.startsWith('column'),
+  );
+  const rowSeedsArbitrary = fc.array(fc.nat(), { minLength: 5, maxLength: 5 });
+  fc.assert(
+    fc.property(classArbitrary, countedLayouts, rowSeedsArbitrary, (students, layout, rowSeeds) => {
+      fc.pre(students.length >= 5);
+      const columns = buildColumns(students, layout);
+      // A counter without its first or last cell skips no value.
+      columns.forEach(
+        (cells, index) => (cells[cells.length - 2 - (rowSeeds[index] % (students.length - 2))] = ''),
+      );
+      const rows = readPages(buildStrings(columns, layout)).flat();
+      expect(rows.filter((row) => !row.endsWith('(red)'))).toEqual([]);
+    }),
+  );
+});
+
 test('columns of different lengths give red rows without numbers', () => {
   expect(readPages(['12\n15\n18', 'Ali Kaya\nElif Tan\nCan Su\nEce Er'])).toEqual([
     ['|Ali|Kaya (red)', '|Elif|Tan (red)', '|Can|Su (red)', '|Ece|Er (red)'],

@@ -121,6 +121,13 @@ function isCounterAndNumbers(run: Run): boolean {
   return run.length >= 2 * SHORTEST_COLUMN && startsAsCounter && !isSequence(textsOf(run));
 }
 
+/** Whether an ascending counter skips a value, which means that the page has more rows than its cells. */
+function hasGap(counter: Run): boolean {
+  const values = textsOf(counter).map(Number);
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? NaN));
+  return steps.every((step) => step >= 1) && steps.some((step) => step > 1);
+}
+
 function linesUp({ numbers, names }: Panel): boolean {
   if (numbers.length === 1 && numbers.some(isCounterAndNumbers)) return false;
   const count = names[0]?.length ?? 0;
@@ -131,7 +138,7 @@ function linesUp({ numbers, names }: Panel): boolean {
     numbers.length <= 2 &&
     names.length <= 2 &&
     // The counter is not kept, so it may lack a cell; but then it must plainly be the counter.
-    (counter.length === count ||
+    ((counter.length === count && !hasGap(counter)) ||
       counter.length === 0 ||
       (counter.length < count &&
         textsOf(counter).every((text) => !(Number(text) - Number(counter[0]?.text) >= count)))) &&
