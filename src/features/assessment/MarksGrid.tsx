@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 import { HeadCell, NameCell, useGridSizes, ValueCell } from '@/components/grid/cells';
-import { type ColumnSpan, PinnedGrid } from '@/components/grid/PinnedGrid';
+import { PinnedGrid } from '@/components/grid/PinnedGrid';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import type { Delta } from '@/features/participation/counts';
@@ -86,6 +86,10 @@ interface Props {
 
 const keyOf = (row: SheetRow): string => row.student.id;
 
+function renderLeadHead(): ReactElement {
+  return <Text variant="tag" color="secondary" style={styles.participation}>{t`Participation`}</Text>;
+}
+
 export function MarksGrid({
   scale,
   rows,
@@ -98,24 +102,17 @@ export function MarksGrid({
   const { isWide } = useLayout();
   const average = formatNumber(meanOf(rows.map(({ score }) => score)));
 
-  const renderHeads = useCallback(
-    ({ first, end, width }: ColumnSpan) => (
-      <>
-        {first === 0 && (
-          <Text variant="tag" color="secondary" style={styles.participation}>{t`Participation`}</Text>
-        )}
-        {scale.criteria.slice(first, end).map((criterion, index) => (
-          <HeadCell
-            key={criterion.id}
-            tag={String(first + index + 1)}
-            title={criterion.title}
-            width={width}
-            onPress={() => onCriterion(criterion)}
-          />
-        ))}
-      </>
+  const renderHead = useCallback(
+    (criterion: Criterion, columnIndex: number, width: number) => (
+      <HeadCell
+        key={criterion.id}
+        tag={String(columnIndex + 1)}
+        title={criterion.title}
+        width={width}
+        onPress={() => onCriterion(criterion)}
+      />
     ),
-    [scale, onCriterion],
+    [onCriterion],
   );
 
   const renderPinned = useCallback(
@@ -125,23 +122,25 @@ export function MarksGrid({
     [scale, isWide, onStudent],
   );
 
-  const renderCells = useCallback(
-    ({ student, marks, counts }: SheetRow, { first, end, cellStyle }: ColumnSpan) => (
-      <>
-        {first === 0 && <ParticipationCounter student={student} counts={counts} onTap={onParticipation} />}
-        {scale.criteria.slice(first, end).map((criterion) => (
-          <MarkCell
-            key={criterion.id}
-            student={student}
-            criterion={criterion}
-            level={levelOf(criterion, marks)}
-            style={cellStyle}
-            onTap={onCell}
-          />
-        ))}
-      </>
+  const renderLead = useCallback(
+    ({ student, counts }: SheetRow) => (
+      <ParticipationCounter student={student} counts={counts} onTap={onParticipation} />
     ),
-    [scale, onCell, onParticipation],
+    [onParticipation],
+  );
+
+  const renderCell = useCallback(
+    ({ student, marks }: SheetRow, criterion: Criterion, style: TextStyle) => (
+      <MarkCell
+        key={criterion.id}
+        student={student}
+        criterion={criterion}
+        level={levelOf(criterion, marks)}
+        style={style}
+        onTap={onCell}
+      />
+    ),
+    [onCell],
   );
 
   return (
@@ -149,7 +148,7 @@ export function MarksGrid({
       {...sizes}
       rows={rows}
       keyOf={keyOf}
-      columnCount={scale.criteria.length}
+      columns={scale.criteria}
       leadWidth={COUNTER_WIDTH}
       corner={
         <View
@@ -164,9 +163,11 @@ export function MarksGrid({
           </Text>
         </View>
       }
-      renderHeads={renderHeads}
+      renderLeadHead={renderLeadHead}
+      renderHead={renderHead}
       renderPinned={renderPinned}
-      renderCells={renderCells}
+      renderLead={renderLead}
+      renderCell={renderCell}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { HeadCell, NameCell, useGridSizes, ValueCell } from '@/components/grid/cells';
-import { type ColumnSpan, PinnedGrid } from '@/components/grid/PinnedGrid';
+import { PinnedGrid } from '@/components/grid/PinnedGrid';
 import { PageBody, PageFrame, PageHeader } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { getGridNames } from '@/features/students/gridNames';
@@ -21,6 +21,24 @@ export interface ReportColumn {
   /** A cell without its own action opens the profile. */
   cellOf: (row: SummaryRow) => { text: string; swatch?: Swatch; onPress?: () => void };
 }
+
+interface CellProps {
+  row: SummaryRow;
+  column: ReportColumn;
+  style: TextStyle;
+}
+
+const ReportCell = memo(function ReportCell({ row, column, style }: CellProps): ReactElement {
+  const cell = column.cellOf(row);
+  return (
+    <ValueCell
+      style={style}
+      label={`${fullName(row.student)}, ${column.title}, ${cell.text}`}
+      onPress={() => openProfile(row.student.id)}
+      {...cell}
+    />
+  );
+});
 
 interface Props {
   title: string;
@@ -49,23 +67,6 @@ export function ReportGrid({
   const { minColumnWidth, ...sizes } = useGridSizes();
   const names = getGridNames(rows.map(({ student }) => student));
 
-  const renderCells = useCallback(
-    (row: SummaryRow, { first, end, cellStyle }: ColumnSpan) =>
-      columns.slice(first, end).map((column) => {
-        const cell = column.cellOf(row);
-        return (
-          <ValueCell
-            key={column.key}
-            style={cellStyle}
-            label={`${fullName(row.student)}, ${column.title}, ${cell.text}`}
-            onPress={() => openProfile(row.student.id)}
-            {...cell}
-          />
-        );
-      }),
-    [columns],
-  );
-
   return (
     <PageFrame>
       <PageHeader title={title} subtitle={subtitle} />
@@ -77,16 +78,12 @@ export function ReportGrid({
           {...sizes}
           rows={rows}
           keyOf={({ student }) => student.id}
-          columnCount={columns.length}
+          columns={columns}
           minColumnWidth={minColumnWidth + 12}
           corner={<Text variant="label" color="secondary" style={styles.corner}>{t`Student`}</Text>}
-          renderHeads={({ first, end, width }) =>
-            columns
-              .slice(first, end)
-              .map(({ key, tag, title: name, onPress }) => (
-                <HeadCell key={key} tag={tag} title={name} width={width} onPress={onPress} />
-              ))
-          }
+          renderHead={({ key, tag, title: name, onPress }, _columnIndex, width) => (
+            <HeadCell key={key} tag={tag} title={name} width={width} onPress={onPress} />
+          )}
           renderPinned={(row) => (
             <NameCell
               name={names.get(row.student.id) ?? ''}
@@ -96,7 +93,9 @@ export function ReportGrid({
               {dotted(captionOf(row), leftLabel(row.student))}
             </NameCell>
           )}
-          renderCells={renderCells}
+          renderCell={(row, column, style) => (
+            <ReportCell key={column.key} row={row} column={column} style={style} />
+          )}
         />
       )}
     </PageFrame>
