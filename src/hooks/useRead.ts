@@ -10,6 +10,9 @@ export interface Loadable<T> {
   refetch: () => unknown;
 }
 
+/** The arguments of `useRead`, for a query that is also prefetched. */
+export type Read<T = unknown> = [queryKey: QueryKey, work: Work<T>];
+
 /**
  * Reads from the database and follows its changes. The key names everything that `work` depends on.
  * A screen that is out of sight catches up when it is shown again.

@@ -1,21 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/Button';
 import { PageFrame, PageHeader } from '@/components/Page';
+import { type TabBarProps, TabNavigator } from '@/components/TabNavigator';
 import { type Tab, UnderlineTabs } from '@/components/UnderlineTabs';
-import { getActiveYear } from '@/features/schoolYear/repository';
 import { useLayout } from '@/hooks/useLayout';
 import { useRead } from '@/hooks/useRead';
 import { dotted } from '@/lib/text';
-import { colors } from '@/theme/tokens';
-import { getClass } from './repository';
-import { useClassId } from './useClass';
-
-const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.page } };
+import { buildClassHeaderRead, useClassId } from './useClass';
 
 /** `tabBar` is given when the tabs share the header's row. */
 const ClassHeader = memo(function ClassHeader({
@@ -25,9 +20,7 @@ const ClassHeader = memo(function ClassHeader({
   classId: string;
   tabBar?: ReactElement;
 }): ReactElement {
-  const [schoolClass, activeYear] =
-    useRead(['classHeader', classId], (db) => Promise.all([getClass(db, classId), getActiveYear(db)])).data ??
-    [];
+  const [schoolClass, activeYear] = useRead(...buildClassHeaderRead(classId)).data ?? [];
   const inactiveYear = schoolClass?.year.active === false && schoolClass.schoolYear;
   return (
     <PageHeader
@@ -55,7 +48,7 @@ const ClassHeader = memo(function ClassHeader({
   );
 });
 
-function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId: string }): ReactElement {
+function ClassBar({ classId, activeTab, openTab }: TabBarProps & { classId: string }): ReactElement {
   const { isShort, isWide } = useLayout();
   const tabs: Tab<string>[] = [
     { value: 'students', label: t`Students`, icon: 'users' },
@@ -65,11 +58,7 @@ function ClassBar({ classId, state, navigation }: BottomTabBarProps & { classId:
     { value: 'reports', label: t`Reports`, icon: 'bar-chart-2' },
   ];
   const tabBar = (
-    <UnderlineTabs
-      tabs={tabs}
-      value={state.routes[state.index]?.name ?? ''}
-      onChange={(name) => navigation.navigate(name, { classId })}
-    />
+    <UnderlineTabs tabs={tabs} value={activeTab} onChange={(name) => openTab(name, { classId })} />
   );
 
   if (isShort && isWide) return <ClassHeader classId={classId} tabBar={tabBar} />;
@@ -85,11 +74,7 @@ export function ClassTabs(): ReactElement {
   const classId = useClassId();
   return (
     <PageFrame>
-      <Tabs
-        backBehavior="none"
-        screenOptions={{ ...OPTIONS, tabBarPosition: 'top' }}
-        tabBar={(props) => <ClassBar {...props} classId={classId} />}
-      />
+      <TabNavigator renderTabBar={(props) => <ClassBar {...props} classId={classId} />} />
     </PageFrame>
   );
 }

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type Loadable, useRead } from '@/hooks/useRead';
+import type { SchoolYear } from '@/features/schoolYear/calendar';
+import { getActiveYear } from '@/features/schoolYear/repository';
+import { type Loadable, type Read, useRead } from '@/hooks/useRead';
 import { classTitle } from './classTitle';
 import { type ClassInYear, getClass } from './repository';
 
@@ -12,6 +14,11 @@ export function useClassId(): string {
 export function useClassTitle(classId: string): string {
   const { data } = useClass(classId);
   return data ? classTitle(data) : '';
+}
+
+/** The class and the active year. */
+export function buildClassHeaderRead(classId: string): Read<[ClassInYear, SchoolYear]> {
+  return [['classHeader', classId], (db) => Promise.all([getClass(db, classId), getActiveYear(db)])];
 }
 
 export function useClass(classId: string): Loadable<ClassInYear> {
