@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
+import { Deferred } from '@/components/Deferred';
 import { FigureCard } from '@/components/figures';
 import { ValueRow } from '@/components/ValueRow';
 import { isPrimary } from '@/features/classes/grades';
@@ -126,9 +127,11 @@ export function ProfileScores({
           {rounds}
         </Card>
       )}
-      {tasks.length > 0 && <Card title={t`Tasks`}>{tasks}</Card>}
-      <MasteryCard title={t`Outcomes`} strands={masteryOf(marks, byOutcome(plan))} />
-      <MasteryCard title={t`Skills`} strands={masteryOf(marks, bySkill)} />
+      <Deferred>
+        {tasks.length > 0 && <Card title={t`Tasks`}>{tasks}</Card>}
+        <MasteryCard title={t`Outcomes`} strands={masteryOf(marks, byOutcome(plan))} />
+        <MasteryCard title={t`Skills`} strands={masteryOf(marks, bySkill)} />
+      </Deferred>
     </>
   );
 }
