@@ -52,18 +52,22 @@ export function useQuickWrite(): QuickWrite {
       const reread = (): Promise<void> => queryClient.invalidateQueries({ queryKey, exact: true });
       const wasReading = queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching';
       const hash = hashKey(queryKey);
+      const invalidateOthers = (): Promise<void> =>
+        queryClient.invalidateQueries({
+          predicate: (query) => query.queryHash !== hash,
+          refetchType: 'none',
+        });
 
       queryClient.setQueryData<Parameters<typeof change>[0]>(queryKey, (data) => data && change(data));
-      void queryClient.invalidateQueries({
-        predicate: (query) => query.queryHash !== hash,
-        refetchType: 'none',
-      });
+      void invalidateOthers();
       // A read that was already waiting would come back without this change.
       if (wasReading) void reread();
       devices.tick();
 
       try {
         await saving;
+        // A read that was queued before the write has since cached its result as valid.
+        void invalidateOthers();
         return true;
       } catch (error) {
         reportFailure(error);
