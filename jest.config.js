@@ -13,14 +13,12 @@ const UNCOMPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@exodus/',
-  '@shopify/flash-list',
   'gifted-charts-core',
   'standard-navigation',
 ];
 
 // The largest of them that need no Babel plugin.
 const ESBUILD_PACKAGES = [
-  '@shopify/flash-list',
   'expo-router',
   'gifted-charts-core',
   'react-native-(gesture-handler|gifted-charts|reanimated|screens|svg)',

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from 'expo-router/react-navigation';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -36,7 +36,12 @@ interface HeaderProps {
   onBack?: () => void;
 }
 
-export function PageHeader({ title, subtitle, actions, onBack }: HeaderProps): ReactElement {
+export const PageHeader = memo(function PageHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: HeaderProps): ReactElement {
   const { gutter } = useLayout();
   const navigation = useNavigation();
   useHardwareBack(() => {
@@ -62,7 +67,7 @@ export function PageHeader({ title, subtitle, actions, onBack }: HeaderProps): R
       {actions}
     </View>
   );
-}
+});
 
 interface BodyProps {
   /** False where the content is a list, which scrolls and pads itself. */

@@ -5,15 +5,16 @@ import { layout } from './layout';
 import { List, type ListProps } from './List';
 import { Text } from './Text';
 
-interface Props<T> extends Omit<ListProps<T>, 'renderItem'> {
+interface Props<T> extends Omit<ListProps<T>, 'renderItem' | 'initialItemCount'> {
+  initialItemCount?: number;
   /** The tinted head: a title on the left and, if given, one on the right. */
   head: [string, string?];
   renderRow: (item: T, index: number) => ReactNode;
   toneOf?: (item: T, index: number) => Tone | undefined;
 }
 
-// FlashList measures its first rows in batches, with a layout pass for each. The default is 2 rows.
-const DRAW_OPTIONS = { initialDrawBatchSize: 4 };
+/** The one-line rows that fit on a phone below a short header. */
+const ROWS_PER_SCREEN = 13;
 
 /** One bordered, virtualised table with a tinted head. */
 export function Table<T>({ head, renderRow, toneOf, ...list }: Props<T>): ReactElement {
@@ -48,7 +49,7 @@ export function Table<T>({ head, renderRow, toneOf, ...list }: Props<T>): ReactE
     },
     [leftTitle, rightTitle, lastIndex, renderRow, toneOf],
   );
-  return <List {...list} renderItem={renderItem} overrideProps={DRAW_OPTIONS} />;
+  return <List initialItemCount={ROWS_PER_SCREEN} {...list} renderItem={renderItem} />;
 }
 
 export function RowNumber({ value }: { value: number | string }): ReactElement {

@@ -1,9 +1,11 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
-import { type Loadable, useRead } from '@/hooks/useRead';
+import { useState } from 'react';
+import { prefetchRead } from '@/hooks/usePrefetch';
+import { type Loadable, type Read, useRead } from '@/hooks/useRead';
 import { useServices } from '@/hooks/useServices';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useToday } from '@/hooks/useToday';
+import type { Day } from '@/lib/dates';
 import { loadSheet, type Selection, type Sheet } from './sheet';
 
 export interface SheetSource {
@@ -12,21 +14,22 @@ export interface SheetSource {
   select: (selection: Selection) => Promise<QueryKey>;
 }
 
+export function buildSheetRead(classId: string, selection: Selection, today: Day): Read<Sheet | null> {
+  return [['sheet', classId, selection, today], (db) => loadSheet(db, classId, selection, today)];
+}
+
 export function useSheet(classId: string, initial: Selection): [Loadable<Sheet | null>, SheetSource] {
-  const { database, queryClient } = useServices();
+  const services = useServices();
   const today = useToday();
   const [selection, setSelection] = useState(initial);
-  const key = useMemo(() => ['sheet', classId, selection, today], [classId, selection, today]);
+  const [key, work] = buildSheetRead(classId, selection, today);
 
   const select = useStableCallback(async (next: Selection) => {
-    const queryKey = ['sheet', classId, next, today];
-    await queryClient.prefetchQuery({
-      queryKey,
-      queryFn: () => database.read((db) => loadSheet(db, classId, next, today)),
-    });
+    const read = buildSheetRead(classId, next, today);
+    await prefetchRead(services, read);
     setSelection(next);
-    return queryKey;
+    return read[0];
   });
 
-  return [useRead(key, (db) => loadSheet(db, classId, selection, today)), { key, select }];
+  return [useRead(key, work), { key, select }];
 }

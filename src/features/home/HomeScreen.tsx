@@ -6,20 +6,18 @@ import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { SummaryPanel } from '@/components/figures';
 import { layout } from '@/components/layout';
-import { List } from '@/components/List';
 import { Loaded } from '@/components/Loaded';
 import { PageBody, PageFrame } from '@/components/Page';
 import { BackupReminder } from '@/features/backup/BackupReminder';
-import { useLayout } from '@/hooks/useLayout';
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { range, sum } from '@/lib/collections';
+import { sum } from '@/lib/collections';
 import type { Day } from '@/lib/dates';
-import { colors, radius, space } from '@/theme/tokens';
-import { ClassCard } from './ClassCard';
+import { colors, radius } from '@/theme/tokens';
+import { ClassList } from './ClassList';
 import { FirstRun } from './FirstRun';
 import { type Home, loadHome } from './home';
-import { BAR_CLEARANCE, HomeBar } from './HomeBar';
+import { HomeBar } from './HomeBar';
 import { HomeHeader } from './HomeHeader';
 import { DueTasksCard, LessonsCard } from './TodayCards';
 import { YearNotice } from './YearNotice';
@@ -65,7 +63,6 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const [year, setYear] = useState<string>();
   const query = useRead(['home', year, today], (db) => loadHome(db, year, today));
-  const across = Math.max(1, Math.floor(useLayout().contentWidth / 320));
 
   return (
     <PageFrame>
@@ -74,21 +71,9 @@ export function HomeScreen(): ReactElement {
       <Loaded query={query} as="body">
         {(home) => (
           <PageBody scroll={false}>
-            <List
-              items={home.classes.filter((_, index) => index % across === 0)}
-              keyOf={({ id }) => id}
-              renderItem={(_, line) => (
-                <View style={styles.line}>
-                  {range(0, across - 1).map((place) => {
-                    const schoolClass = home.classes[line * across + place];
-                    return schoolClass ? (
-                      <ClassCard key={place} schoolClass={schoolClass} />
-                    ) : (
-                      <View key={place} style={styles.gap} />
-                    );
-                  })}
-                </View>
-              )}
+            <ClassList
+              home={home}
+              today={today}
               header={
                 <>
                   <HomeHeader home={home} today={today} onYear={setYear} />
@@ -97,7 +82,6 @@ export function HomeScreen(): ReactElement {
                   {home.classes.length === 0 ? <FirstRun /> : <Overview home={home} today={today} />}
                 </>
               }
-              footer={<View style={styles.clearance} />}
             />
             <HomeBar year={home.year.name} />
           </PageBody>
@@ -111,7 +95,4 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: radius.round },
   upper: { width: 240, height: 240, top: -100, right: -80, backgroundColor: colors.tint, opacity: 0.7 },
   lower: { width: 180, height: 180, top: 150, left: -110, backgroundColor: colors.teal, opacity: 0.16 },
-  line: { flexDirection: 'row', gap: space.md, paddingBottom: space.md },
-  gap: { flex: 1, padding: space.md + 1 },
-  clearance: { height: BAR_CLEARANCE - 2 * space.md },
 });

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { QueryKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { SummaryPanel } from '@/components/figures';
 import { Loaded } from '@/components/Loaded';
@@ -23,7 +23,7 @@ import { useToday } from '@/hooks/useToday';
 import { useUndo } from '@/hooks/useUndo';
 import { useQuickWrite } from '@/hooks/useWrite';
 import { type Day, formatDay } from '@/lib/dates';
-import { type Lesson, type LessonRow, loadLesson } from './lesson';
+import { buildLessonRead, type Lesson, type LessonRow } from './lesson';
 import { LessonStudentRow, type NotebookMode } from './LessonStudentRow';
 import { useFairTurn } from './useFairTurn';
 import { WeekPanel } from './WeekPanel';
@@ -69,28 +69,38 @@ function Notebook({
     value: rows.filter(({ presence }) => presence === value).length,
   }));
 
+  const actions = useMemo(
+    () => (
+      <IconButton
+        icon="smile"
+        label={t`Log behaviour`}
+        onPress={() => router.push(`/class/${schoolClass.id}/behaviour`)}
+      />
+    ),
+    [schoolClass.id],
+  );
+  const footer = useMemo(
+    () => (
+      <>
+        <UndoButton history={history} />
+        <Button label={t`Pick a student`} icon="shuffle" onPress={giveTurn} grow />
+      </>
+    ),
+    [history, giveTurn],
+  );
+
   return (
     <Page
       title={classTitle(schoolClass)}
       subtitle={formatDay(today, 'full')}
-      actions={
-        <IconButton
-          icon="smile"
-          label={t`Log behaviour`}
-          onPress={() => router.push(`/class/${schoolClass.id}/behaviour`)}
-        />
-      }
+      actions={actions}
       scroll={false}
-      footer={
-        <>
-          <UndoButton history={history} />
-          <Button label={t`Pick a student`} icon="shuffle" onPress={giveTurn} grow />
-        </>
-      }
+      footer={footer}
     >
       <Table
         items={rows}
         keyOf={keyOf}
+        initialItemCount={plan.length > 0 ? 6 : 10}
         head={[t`Student`, mode === 'participation' ? t`This term` : t`Today`]}
         renderRow={renderRow}
         header={
@@ -114,10 +124,10 @@ function Notebook({
 export function NotebookScreen(): ReactElement {
   const classId = useClassId();
   const today = useToday();
-  const key = ['lesson', classId, today];
+  const [key, work] = buildLessonRead(classId, today);
   useStayAwake();
   return (
-    <Loaded query={useRead(key, (db) => loadLesson(db, classId, today))} as="page">
+    <Loaded query={useRead(key, work)} as="page">
       {(lesson) => <Notebook lesson={lesson} queryKey={key} today={today} />}
     </Loaded>
   );

@@ -7,6 +7,7 @@ import { listPlanRows } from '@/features/plan/repository';
 import { rangeOf, termOf } from '@/features/schoolYear/calendar';
 import { listStudents } from '@/features/students/repository';
 import { isOnRoll, type Student } from '@/features/students/student';
+import type { Read } from '@/hooks/useRead';
 import type { Day } from '@/lib/dates';
 import type { Db } from '@/lib/db/database';
 
@@ -44,4 +45,8 @@ export async function loadLesson(db: Db, classId: string, day: Day): Promise<Les
       presence: presenceOf(student.id),
     }));
   return { schoolClass, plan, rows };
+}
+
+export function buildLessonRead(classId: string, day: Day): Read<Lesson> {
+  return [['lesson', classId, day], (db) => loadLesson(db, classId, day)];
 }

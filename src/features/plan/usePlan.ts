@@ -15,10 +15,10 @@ export interface ClassPlan {
 const keyOf = (classId: string): string[] => ['classPlan', classId];
 
 export function usePlan(classId: string): Loadable<ClassPlan> {
-  return useRead(keyOf(classId), async (db) => ({
-    schoolClass: await getClass(db, classId),
-    rows: await listPlanRows(db, classId),
-  }));
+  return useRead(keyOf(classId), async (db) => {
+    const [schoolClass, rows] = await Promise.all([getClass(db, classId), listPlanRows(db, classId)]);
+    return { schoolClass, rows };
+  });
 }
 
 export type MarkReached = (rows: PlanRow[], reached: boolean) => Promise<boolean>;

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { pickMany } from '@/components/dialogs/pickers';
 import { FieldOpener } from '@/components/fields/Field';
 import { layout } from '@/components/layout';
-import type { ListRef } from '@/components/List';
+import type { ListRef } from '@/components/useListScrolling';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { SwitchRow } from '@/components/rows';
@@ -22,7 +22,7 @@ import { formatNumber } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
 import { space } from '@/theme/tokens';
 import type { ClassRecord } from './classRecord';
-import { type EntryRow, entryRows } from './entryRows';
+import { entryRows } from './entryRows';
 import { NoScores } from './NoScores';
 import { useClassRecord, useSummary } from './useReport';
 
@@ -31,7 +31,7 @@ function Entry({ record }: { record: ClassRecord }): ReactElement {
   const [picked, setPicked] = useState<string[]>([]);
   const [asMean, setAsMean] = useState(false);
   const [at, setAt] = useState(0);
-  const list = useRef<ListRef<EntryRow>>(null);
+  const list = useRef<ListRef>(null);
   useStayAwake();
 
   const matching = summary.items.filter(({ id }) => picked.includes(id));
@@ -40,7 +40,7 @@ function Entry({ record }: { record: ClassRecord }): ReactElement {
 
   function moveTo(index: number): void {
     setAt(index);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
+    list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
   }
 
   async function choose(): Promise<void> {

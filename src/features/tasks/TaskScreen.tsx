@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { pickOne } from '@/components/dialogs/pickers';
 import { EmptyState } from '@/components/EmptyState';
@@ -30,7 +31,8 @@ function TaskPage({ detail }: { detail: TaskDetail }): ReactElement {
   const rows = detail.rows.filter((row) => countsInTask(task, row));
 
   // Grading changes the same rows, so Undo ends when this screen is left.
-  useFocusEffect(useCallback(() => () => history.steps.set([]), [history]));
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', () => history.steps.set([])), [navigation, history]);
 
   const advance = useStableCallback((studentId: string) =>
     moveSteps([studentId], (step) => Math.min(step + 1, task.steps.length)),
@@ -42,7 +44,7 @@ function TaskPage({ detail }: { detail: TaskDetail }): ReactElement {
     [task, rubric, today, advance],
   );
 
-  async function advanceAll(): Promise<void> {
+  const advanceAll = useStableCallback(async () => {
     const options = task.steps.map((label, index) => ({ label, value: String(index + 1) }));
     const picked = await pickOne({
       title: t`Step for all`,
@@ -54,7 +56,29 @@ function TaskPage({ detail }: { detail: TaskDetail }): ReactElement {
       ({ progress }) => !progress.notHandedIn && progress.stepIndex < Number(picked),
     );
     if (behind.length > 0) moveSteps(behind.map(keyOf), () => Number(picked));
-  }
+  });
+
+  const showMenu = useStableCallback(menu.show);
+  const actions = useMemo(
+    () => <IconButton icon="more-vertical" label={t`Task actions`} onPress={showMenu} />,
+    [showMenu],
+  );
+  const isEmpty = rows.length === 0;
+  const footer = useMemo(
+    () => (
+      <>
+        <UndoButton history={history} />
+        <Button
+          label={t`Step for all`}
+          icon="chevrons-right"
+          disabled={isEmpty}
+          onPress={() => void advanceAll()}
+          grow
+        />
+      </>
+    ),
+    [history, isEmpty, advanceAll],
+  );
 
   const figures = [
     {
@@ -66,33 +90,17 @@ function TaskPage({ detail }: { detail: TaskDetail }): ReactElement {
   ];
 
   return (
-    <Page
-      title={task.title}
-      subtitle={taskOutline(task)}
-      actions={<IconButton icon="more-vertical" label={t`Task actions`} onPress={menu.show} />}
-      scroll={false}
-      footer={
-        <>
-          <UndoButton history={history} />
-          <Button
-            label={t`Step for all`}
-            icon="chevrons-right"
-            disabled={rows.length === 0}
-            onPress={() => void advanceAll()}
-            grow
-          />
-        </>
-      }
-    >
+    <Page title={task.title} subtitle={taskOutline(task)} actions={actions} scroll={false} footer={footer}>
       <Table
         items={rows}
         keyOf={keyOf}
+        initialItemCount={9}
         head={[t`Tap a name to grade`, t`Step`]}
         renderRow={renderRow}
         header={<SummaryPanel title={rubric?.name ?? t`No rubric: scored from 0 to 100`} figures={figures} />}
         footer={
           <>
-            {rows.length === 0 && <EmptyState icon="users" title={t`No student has this task`} />}
+            {isEmpty && <EmptyState icon="users" title={t`No student has this task`} />}
             {menu.assign && (
               <Button
                 label={t`Give it to more students`}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -15,10 +15,15 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useClassId } from '@/features/classes/useClass';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { listTaskOverviews, type TaskOverview } from './overview';
+import { buildTaskRead } from './useTask';
 import { taskOutline } from './wording';
+
+/** The tasks with the latest due dates are prefetched. */
+const PREFETCHED_TASK_COUNT = 4;
 
 function TaskCard({ task, isOverdue }: { task: TaskOverview; isOverdue: boolean }): ReactElement {
   const { given, waiting } = task;
@@ -54,11 +59,18 @@ function TaskCard({ task, isOverdue }: { task: TaskOverview; isOverdue: boolean 
 export function TasksTab(): ReactElement {
   const classId = useClassId();
   const today = useToday();
+  const query = useRead(['tasks', classId], (db) => listTaskOverviews(db, classId));
+  const taskReads = useMemo(
+    () => (query.data ?? []).slice(-PREFETCHED_TASK_COUNT).map(({ id }) => buildTaskRead(id)),
+    [query.data],
+  );
+  usePrefetch(taskReads);
+
   const newTask = (
     <Button label={t`New task`} icon="plus" onPress={() => router.push(`/class/${classId}/task`)} grow />
   );
   return (
-    <Loaded query={useRead(['tasks', classId], (db) => listTaskOverviews(db, classId))} as="body">
+    <Loaded query={query} as="body">
       {(tasks) => (
         <PageBody footer={tasks.length > 0 && newTask}>
           {tasks.length === 0 ? (

@@ -1,14 +1,18 @@
 import { saveCells } from '@/features/assessment/repository';
 import { withRows } from '@/features/students/withRows';
-import { type Loadable, useRead } from '@/hooks/useRead';
+import { type Loadable, type Read, useRead } from '@/hooks/useRead';
 import { useServices } from '@/hooks/useServices';
 import { type UndoHistory, useUndo } from '@/hooks/useUndo';
 import { type Build, useQuickWrite } from '@/hooks/useWrite';
 import { loadTask, saveProgress, type TaskDetail } from './repository';
 import { atStep, type Progress, type TaskRow } from './task';
 
+export function buildTaskRead(taskId: string): Read<TaskDetail> {
+  return [['task', taskId], (db) => loadTask(db, taskId)];
+}
+
 export function useTask(taskId: string): Loadable<TaskDetail> {
-  return useRead(['task', taskId], (db) => loadTask(db, taskId));
+  return useRead(...buildTaskRead(taskId));
 }
 
 export interface TaskEdits {
@@ -23,7 +27,7 @@ export function useTaskEdits({ task, round }: TaskDetail): TaskEdits {
   const { queryClient } = useServices();
   const quickWrite = useQuickWrite();
   const history = useUndo(JSON.stringify(task.steps));
-  const key = ['task', task.id];
+  const [key] = buildTaskRead(task.id);
 
   // From the cache, not from a render: a second tap may come before the first is drawn.
   function progressOf(studentIds: string[]): Progress[] {

@@ -4,7 +4,7 @@ import '@/lib/intlPolyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter, Dimensions, View } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { AppRoot } from '@/AppRoot';
 import { phoneDevices } from '@/lib/device/phone';
 import { resetDatabaseFile } from './nativeSqlite';
@@ -12,7 +12,6 @@ import { routeContext } from './routes';
 
 export const TODAY = '2026-11-18';
 export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-const LIST_ROW_HEIGHT = 56;
 
 export const CRASH_TITLE = 'This screen ran into a problem';
 export const SIMULATED_CRASH = 'Simulated render error';
@@ -31,10 +30,6 @@ beforeEach(async () => {
   resetDatabaseFile();
   await AsyncStorage.clear();
   Dimensions.set({ window: WINDOW, screen: WINDOW });
-  // FlashList renders no rows until its views report a size. Its row containers have an `index` prop.
-  View.prototype.measureLayout.mockImplementation(function (_ancestor, onSuccess) {
-    onSuccess(0, 0, WINDOW.width, 'index' in this.props ? LIST_ROW_HEIGHT : WINDOW.height);
-  });
 });
 
 afterEach(() => {

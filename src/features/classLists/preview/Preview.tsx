@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Choices } from '@/components/fields/Choices';
 import { TextField } from '@/components/fields/TextField';
 import { layout } from '@/components/layout';
-import type { ListRef } from '@/components/List';
+import type { ListRef } from '@/components/useListScrolling';
 import { Page } from '@/components/Page';
 import { confirmDiscard } from '@/components/useLeaveGuard';
 import { LIMITS } from '@/config/limits';
@@ -13,7 +13,7 @@ import { classTitle } from '@/features/classes/classTitle';
 import { toast } from '@/lib/toast';
 import { sizeRefusal } from '../limit';
 import { totalWarning } from '../problems';
-import { type ListRow, listRows } from '../reading/listRows';
+import { listRows } from '../reading/listRows';
 import type { FoundClass } from '../reading/types';
 import type { ClassWithRoll, ImportTargets } from '../repository';
 import { classLabel } from '../wording';
@@ -50,7 +50,7 @@ export function Preview({ classes, targets, into, isScanned, onBack }: PreviewPr
   const [drafts, setDrafts] = useState(asRead);
   const [subject, setSubject] = useState(() => onlySubject(targets));
   const [shown, setShown] = useState(0);
-  const table = useRef<ListRef<ListRow>>(null);
+  const table = useRef<ListRef>(null);
   const hasChanges = isScanned || drafts !== asRead;
   const confirmImport = useConfirmImport(!!into, hasChanges);
 
@@ -78,7 +78,7 @@ export function Preview({ classes, targets, into, isScanned, onBack }: PreviewPr
     setShown(reviews.indexOf(waiting));
     const [index] = waiting === review && waiting.target ? waiting.open : [];
     if (index === undefined) table.current?.scrollToTop();
-    else void table.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    else table.current?.scrollToIndex({ index, viewPosition: 0.3 });
   }
 
   const classOptions = drafts.map(({ name }, value) => ({

@@ -3,16 +3,16 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
-import type { ListRef } from '@/components/List';
+import type { ListRef } from '@/components/useListScrolling';
 import { Table } from '@/components/Table';
-import { type ListRow, listRows } from '../reading/listRows';
+import { listRows } from '../reading/listRows';
 import { studentCount } from '../wording';
 import { type DraftProps, ListSummary, MissingStudents } from './ListSummary';
 import { PreviewRow } from './PreviewRow';
 
 interface Props extends DraftProps {
   header: ReactNode;
-  ref: Ref<ListRef<ListRow>>;
+  ref: Ref<ListRef>;
 }
 
 export function PreviewTable({ header, ref, ...props }: Props): ReactElement {
@@ -38,6 +38,7 @@ export function PreviewTable({ header, ref, ...props }: Props): ReactElement {
       ref={ref}
       head={[t`Number, first name, last name`, studentCount(rows.length)]}
       items={rows}
+      initialItemCount={6}
       keyOf={({ key }) => String(key)}
       toneOf={(_, index) =>
         problems[index] ? 'danger' : matches[index]?.status === 'unsure' ? 'warning' : undefined

@@ -86,6 +86,7 @@ function PlanEditor({ schoolClass, rows }: ClassPlan): ReactElement {
       <List
         items={weeks}
         keyOf={(week) => String(week.weekNo)}
+        initialItemCount={6}
         header={
           <Card style={styles.tools}>
             <LinkRow

@@ -4,7 +4,8 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Select } from '@/components/fields/Select';
 import { SummaryPanel } from '@/components/figures';
-import { List, type ListRef } from '@/components/List';
+import { List } from '@/components/List';
+import type { ListRef } from '@/components/useListScrolling';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { SwitchRow } from '@/components/rows';
@@ -16,7 +17,7 @@ import { outcomeKey } from '../plan';
 import { countJoined } from '../schedule';
 import type { ClassPlan } from '../usePlan';
 import { describeJoined } from '../wording';
-import { type DraftWeek, finalWeeks, type PlanDraft, type PreviewWeek, previewWeeks } from './draft';
+import { type DraftWeek, finalWeeks, type PlanDraft, previewWeeks } from './draft';
 import { PreviewRow } from './PreviewRow';
 import { useImportPlan } from './useImportPlan';
 
@@ -36,7 +37,7 @@ export function PlanPreview({ plan: { schoolClass, rows }, fileName, found }: Pr
     ),
   );
   const [redates, setRedates] = useState(true);
-  const list = useRef<ListRef<PreviewWeek>>(null);
+  const list = useRef<ListRef>(null);
   const leave = useLeaveGuard(drafts !== found);
   const importPlan = useImportPlan(schoolClass);
 
@@ -53,7 +54,7 @@ export function PlanPreview({ plan: { schoolClass, rows }, fileName, found }: Pr
   const change = (changed: DraftWeek[]): void =>
     setDrafts(drafts.map((other) => (other === draft ? { ...draft, weeks: changed } : other)));
   const showRedRow = (): void =>
-    void list.current?.scrollToIndex({ index: preview.findIndex((week) => week.problem) });
+    list.current?.scrollToIndex({ index: preview.findIndex((week) => week.problem) });
 
   async function confirmImport(): Promise<void> {
     if (await importPlan({ drafts, selected: draft, calendar })) leave();
@@ -128,6 +129,7 @@ export function PlanPreview({ plan: { schoolClass, rows }, fileName, found }: Pr
         ref={list}
         items={preview}
         keyOf={(week) => week.id}
+        initialItemCount={4}
         header={header}
         renderItem={(week) => <PreviewRow week={week} draft={draft} onChange={change} />}
       />

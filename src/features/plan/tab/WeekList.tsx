@@ -4,7 +4,8 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { confirm, showMenu } from '@/components/dialogs/prompts';
 import { SummaryPanel } from '@/components/figures';
-import { List, type ListRef } from '@/components/List';
+import { List } from '@/components/List';
+import type { ListRef } from '@/components/useListScrolling';
 import { PageBody } from '@/components/Page';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -21,7 +22,7 @@ import { type Standing, WeekCard } from './WeekCard';
 export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
   const path = `/class/${schoolClass.id}` as const;
   const today = useToday();
-  const list = useRef<ListRef<Week>>(null);
+  const list = useRef<ListRef>(null);
   const weeks = useMemo(() => toWeeks(rows), [rows]);
   const markReached = useMarkReached(schoolClass.id);
   const shiftActions = useShiftActions(schoolClass, weeks);
@@ -34,7 +35,7 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
   const [unfoldedAt, setUnfoldedAt] = useState<number>();
   const folded = unfoldedAt === undefined ? nowIndex : 0;
   useEffect(() => {
-    if (unfoldedAt) void list.current?.scrollToIndex({ index: unfoldedAt - 1, viewPosition: 0.5 });
+    if (unfoldedAt) list.current?.scrollToIndex({ index: unfoldedAt - 1, viewPosition: 0.5 });
   }, [unfoldedAt]);
 
   function showToday(): void {
@@ -125,6 +126,7 @@ export function WeekList({ schoolClass, rows }: ClassPlan): ReactElement {
         ref={list}
         items={weeks.slice(folded)}
         keyOf={(week) => String(week.weekNo)}
+        initialItemCount={3}
         header={header}
         renderItem={(week) => (
           <WeekCard
