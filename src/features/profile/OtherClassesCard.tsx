@@ -5,7 +5,7 @@ import { Loaded } from '@/components/Loaded';
 import { LinkRow } from '@/components/rows';
 import { classTitle } from '@/features/classes/classTitle';
 import { isPrimary } from '@/features/classes/grades';
-import { type ClassRecord, loadClassRecord } from '@/features/reports/classRecord';
+import { type ClassRecord, loadRecord } from '@/features/reports/classRecord';
 import { summarise, usualLevel } from '@/features/reports/summary';
 import type { Period } from '@/features/schoolYear/calendar';
 import { periodName } from '@/features/schoolYear/periodName';
@@ -26,7 +26,7 @@ export function OtherClassesCard({ enrolments, schoolYear, period }: Props): Rea
   const query = useRead(['otherClasses', enrolments.map(({ student }) => student.id)], async (db) => {
     const loaded: (Enrolment & { record: ClassRecord })[] = [];
     for (const entry of enrolments)
-      loaded.push({ ...entry, record: await loadClassRecord(db, entry.schoolClass.id, entry.student.id) });
+      loaded.push({ ...entry, record: await loadRecord(db, entry.schoolClass, entry.student) });
     return loaded;
   });
 

@@ -5,14 +5,16 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Deferred } from '@/components/Deferred';
 import { FigureCard } from '@/components/figures';
+import { Loaded } from '@/components/Loaded';
 import { ValueRow } from '@/components/ValueRow';
 import { isPrimary } from '@/features/classes/grades';
 import { countsLabel, shownTotal } from '@/features/participation/counts';
+import { usePlan } from '@/features/plan/usePlan';
 import { TrendCard } from '@/features/reports/charts/TrendCard';
 import type { Result, ScoredItem } from '@/features/reports/classRecord';
 import { byOutcome, bySkill, type Mastery, MASTERY_PERCENT, masteryOf } from '@/features/reports/mastery';
 import { NoScores } from '@/features/reports/NoScores';
-import { countsIn, marksOf, usualLevel } from '@/features/reports/summary';
+import { countsIn, type GivenMark, marksOf, usualLevel } from '@/features/reports/summary';
 import { useSummary } from '@/features/reports/useReport';
 import { partLabel } from '@/features/scales/wording';
 import { rangeOf } from '@/features/schoolYear/calendar';
@@ -61,8 +63,21 @@ function MasteryCard({ title, strands }: { title: string; strands: Mastery[] }):
   );
 }
 
+function MasteryCards({ classId, marks }: { classId: string; marks: GivenMark[] }): ReactElement {
+  return (
+    <Loaded query={usePlan(classId)}>
+      {(plan) => (
+        <>
+          <MasteryCard title={t`Outcomes`} strands={masteryOf(marks, byOutcome(plan.rows))} />
+          <MasteryCard title={t`Skills`} strands={masteryOf(marks, bySkill)} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
 export function ProfileScores({
-  profile: { student, record, plan, elsewhere },
+  profile: { student, record, elsewhere },
 }: {
   profile: Profile;
 }): ReactElement {
@@ -129,8 +144,7 @@ export function ProfileScores({
       )}
       <Deferred>
         {tasks.length > 0 && <Card title={t`Tasks`}>{tasks}</Card>}
-        <MasteryCard title={t`Outcomes`} strands={masteryOf(marks, byOutcome(plan))} />
-        <MasteryCard title={t`Skills`} strands={masteryOf(marks, bySkill)} />
+        {marks.length > 0 && <MasteryCards classId={student.classId} marks={marks} />}
       </Deferred>
     </>
   );

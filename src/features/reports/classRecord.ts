@@ -8,7 +8,7 @@ import { listScales } from '@/features/scales/repository';
 import type { Scale } from '@/features/scales/scale';
 import { type Marks, scoreOf } from '@/features/scales/score';
 import { rangeOf, type Term } from '@/features/schoolYear/calendar';
-import { getStudent, listStudents } from '@/features/students/repository';
+import { listStudents } from '@/features/students/repository';
 import { isOnRoll, type Student } from '@/features/students/student';
 import { joinTaskRows, listProgress, listTasks } from '@/features/tasks/repository';
 import {
@@ -113,18 +113,22 @@ async function loadTermCounts(db: Db, { id, year }: ClassInYear, term: Term): Pr
   return { participation, absences };
 }
 
-/** With `studentId`, the record holds that student alone. */
-export async function loadClassRecord(db: Db, classId: string, studentId?: string): Promise<ClassRecord> {
-  const schoolClass = await getClass(db, classId);
+export async function loadClassRecord(db: Db, classId: string): Promise<ClassRecord> {
+  return loadRecord(db, await getClass(db, classId));
+}
+
+/** With `student`, the record holds that student alone. */
+export async function loadRecord(db: Db, schoolClass: ClassInYear, student?: Student): Promise<ClassRecord> {
+  const classId = schoolClass.id;
   const [students, scales, rounds, tasks, progress, first, second, marks] = await Promise.all([
-    studentId ? getStudent(db, studentId).then((student) => [student]) : listStudents(db, classId),
+    student ? [student] : listStudents(db, classId),
     listScales(db, classId),
     listRounds(db, classId),
     listTasks(db, classId),
-    listProgress(db, classId, studentId),
+    listProgress(db, classId, student?.id),
     loadTermCounts(db, schoolClass, 1),
     loadTermCounts(db, schoolClass, 2),
-    listMarks(db, studentId ? { studentId } : { classId }),
+    listMarks(db, student ? { studentId: student.id } : { classId }),
   ]);
 
   const scaleOf = byId(scales);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { shownTotal } from '@/features/participation/counts';
+import { loadProfile } from '@/features/profile/profile';
 import { loadClassRecord } from '@/features/reports/classRecord';
 import { entryRows } from '@/features/reports/entryRows';
 import { bySkill, masteryOf } from '@/features/reports/mastery';
@@ -11,7 +12,10 @@ import { RUBRIC, SMALL_CLASS, STUDENTS } from '../../support/smallClass';
 
 async function loadSummary(overrides, period = 'year', studentId = undefined) {
   const database = await createSeededDatabase({ ...SMALL_CLASS, ...overrides });
-  return summarise(await database.read((db) => loadClassRecord(db, 'class', studentId)), period);
+  const record = await database.read(async (db) =>
+    studentId ? (await loadProfile(db, studentId)).record : loadClassRecord(db, 'class'),
+  );
+  return summarise(record, period);
 }
 
 test('an average counts each round and task once, as a percentage', async () => {
