@@ -8,6 +8,7 @@ import {
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen, ScreenContainer } from 'react-native-screens';
+import { colors } from '@/theme/tokens';
 import { layout } from './layout';
 
 export interface TabBarProps {
@@ -45,7 +46,7 @@ function TabLayout({ renderTabBar, children }: Props): ReactElement {
               enabled
               activityState={name === activeTab ? 2 : 0}
               aria-hidden={name !== activeTab}
-              style={StyleSheet.absoluteFill}
+              style={[StyleSheet.absoluteFill, styles.screen]}
             >
               {descriptors[key]?.render()}
             </Screen>
@@ -60,3 +61,5 @@ function TabLayout({ renderTabBar, children }: Props): ReactElement {
  * Router's Tabs, it has no headers or transitions, which cost that navigator two more renders per switch.
  */
 export const TabNavigator = withLayoutContext(TabLayout);
+
+const styles = StyleSheet.create({ screen: { backgroundColor: colors.page } });

@@ -11,6 +11,7 @@ import { BAR_CLEARANCE } from './HomeBar';
 import { usePrefetchClasses } from './usePrefetchClasses';
 
 const MIN_CARD_WIDTH = 320;
+const CARDS_PER_SCREEN = 3;
 
 interface Props {
   home: Home;
@@ -34,13 +35,15 @@ export function ClassList({ home: { classes, lessons, dueTasks }, today, header 
     () => idsOf(visibleIndexes.flatMap((index) => lines[index] ?? [])),
     [visibleIndexes, lines],
   );
-  usePrefetchClasses(visibleClassIds, today);
+  usePrefetchClasses(visibleClassIds, lessons, today);
+
+  const headerCardCount = [lessons, dueTasks].filter(({ length }) => length > 0).length;
 
   return (
     <List
       items={lines}
       keyOf={(line) => idsOf(line).join()}
-      initialItemCount={lessons.length + dueTasks.length > 0 ? 2 : 3}
+      initialItemCount={CARDS_PER_SCREEN - headerCardCount}
       onVisibleIndexes={setVisibleIndexes}
       renderItem={(line) => (
         <View style={styles.line}>

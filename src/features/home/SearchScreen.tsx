@@ -59,6 +59,7 @@ export function SearchScreen(): ReactElement {
     <Page title={t`Find a student`} subtitle={t`In all your classes`} scroll={false}>
       <Table
         items={matches}
+        initialItemCount={16}
         keyOf={({ student }) => student.id}
         head={[plural(count, { one: '# student', other: '# students' })]}
         renderRow={({ student, place }) => <StudentLink student={student} detail={place} />}

@@ -100,7 +100,7 @@ function Notebook({
       <Table
         items={rows}
         keyOf={keyOf}
-        initialItemCount={plan.length > 0 ? 6 : 10}
+        initialItemCount={plan.length > 0 ? 7 : 11}
         head={[t`Student`, mode === 'participation' ? t`This term` : t`Today`]}
         renderRow={renderRow}
         header={

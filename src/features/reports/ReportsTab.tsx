@@ -65,7 +65,7 @@ function Reports({ record }: { record: ClassRecord }): ReactElement {
       <Table
         items={section !== 'board' ? [] : byLevel ? summary.rows : [...summary.rows].sort(byStanding)}
         keyOf={({ student }) => student.id}
-        initialItemCount={9}
+        initialItemCount={10}
         head={[t`Student`, byLevel ? t`Usual level` : t`Average`]}
         renderRow={(row) => <ScoreboardRow summary={summary} row={row} byLevel={byLevel} />}
         header={

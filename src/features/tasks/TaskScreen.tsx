@@ -94,7 +94,7 @@ function TaskPage({ detail }: { detail: TaskDetail }): ReactElement {
       <Table
         items={rows}
         keyOf={keyOf}
-        initialItemCount={9}
+        initialItemCount={11}
         head={[t`Tap a name to grade`, t`Step`]}
         renderRow={renderRow}
         header={<SummaryPanel title={rubric?.name ?? t`No rubric: scored from 0 to 100`} figures={figures} />}

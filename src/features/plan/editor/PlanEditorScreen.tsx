@@ -86,7 +86,7 @@ function PlanEditor({ schoolClass, rows }: ClassPlan): ReactElement {
       <List
         items={weeks}
         keyOf={(week) => String(week.weekNo)}
-        initialItemCount={6}
+        initialItemCount={4}
         header={
           <Card style={styles.tools}>
             <LinkRow
