@@ -24,7 +24,7 @@ export function Touch({ style, ...rest }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH, minHeight: TOUCH, justifyContent: 'center' },
+  target: { minWidth: TOUCH, minHeight: TOUCH, justifyContent: 'center', userSelect: 'none' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });
