@@ -32,7 +32,8 @@ export async function withProgress<T>(
     );
   });
   try {
-    return await work(fraction.set);
+    // Rounded, so that a change of less than one percent renders nothing.
+    return await work((value) => fraction.set(Math.round(value * 100) / 100));
   } finally {
     finish();
   }
