@@ -26,12 +26,13 @@ export function useRenderWindow(axis: Axis, maxOverscan: number): RenderWindow {
   const requestedOffset = useRef(0);
   const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  // The overscan grows while the window is not moving.
   useEffect(() => {
     if (overscan >= maxOverscan) return;
     const growOverscan = (): void => setOverscan(Math.min(maxOverscan, overscan + OVERSCAN_STEP));
     const timer = setTimeout(() => startTransition(growOverscan), IDLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [overscan, maxOverscan]);
+  }, [overscan, maxOverscan, windowOffset]);
 
   useEffect(() => () => clearTimeout(idleTimer.current), []);
 
