@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { InfoDialog } from '@/components/dialogs/Dialog';
 import { openDialog } from '@/components/dialogs/openDialog';
+import type { Option } from '@/components/fields/Select';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { CheckRow } from '@/components/rows';
@@ -15,6 +16,21 @@ import { idsOf, toggled } from '@/lib/collections';
 import { BehaviourLabels } from './BehaviourLabels';
 import { useLogBehaviour } from './useLogBehaviour';
 
+interface RowProps extends Option<string> {
+  isChecked: boolean;
+  onToggle: (studentId: string) => void;
+}
+
+const StudentCheckRow = memo(function StudentCheckRow({
+  value,
+  label,
+  hint,
+  isChecked,
+  onToggle,
+}: RowProps): ReactElement {
+  return <CheckRow label={label} hint={hint} checked={isChecked} onChange={() => onToggle(value)} />;
+});
+
 export function BehaviourScreen(): ReactElement {
   const classId = useClassId();
   const query = useStudents(classId);
@@ -23,6 +39,8 @@ export function BehaviourScreen(): ReactElement {
   const students = query.data?.filter(({ active }) => active) ?? [];
   const count = chosen.length;
   const counted = plural(count, { one: '# student', other: '# students' });
+
+  const toggleStudent = useCallback((studentId: string) => setChosen((ids) => toggled(ids, studentId)), []);
 
   async function pickLabel(): Promise<void> {
     const isLogged = await openDialog<true>((close) => (
@@ -65,11 +83,11 @@ export function BehaviourScreen(): ReactElement {
                 />
               )
             }
-            renderRow={({ value, ...wording }) => (
-              <CheckRow
-                {...wording}
-                checked={chosen.includes(value)}
-                onChange={() => setChosen(toggled(chosen, value))}
+            renderRow={(option) => (
+              <StudentCheckRow
+                {...option}
+                isChecked={chosen.includes(option.value)}
+                onToggle={toggleStudent}
               />
             )}
           />

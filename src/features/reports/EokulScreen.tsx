@@ -1,28 +1,21 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import { pickMany } from '@/components/dialogs/pickers';
 import { FieldOpener } from '@/components/fields/Field';
-import { layout } from '@/components/layout';
 import type { ListRef } from '@/components/useListScrolling';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { SwitchRow } from '@/components/rows';
 import { Table } from '@/components/Table';
-import { Text } from '@/components/Text';
-import { Touch } from '@/components/Touch';
 import { classTitle } from '@/features/classes/classTitle';
-import { fullName } from '@/features/students/student';
-import { StudentName } from '@/features/students/StudentName';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { idsOf } from '@/lib/collections';
 import { formatDay } from '@/lib/dates';
-import { formatNumber } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
-import { space } from '@/theme/tokens';
 import type { ClassRecord } from './classRecord';
 import { entryRows } from './entryRows';
+import { EokulRow } from './EokulRow';
 import { NoScores } from './NoScores';
 import { useClassRecord, useSummary } from './useReport';
 
@@ -34,9 +27,11 @@ function Entry({ record }: { record: ClassRecord }): ReactElement {
   const list = useRef<ListRef>(null);
   useStayAwake();
 
-  const matching = summary.items.filter(({ id }) => picked.includes(id));
-  const chosen = matching.length > 0 ? matching : summary.items.slice(-1);
-  const rows = entryRows(chosen, asMean);
+  const chosen = useMemo(() => {
+    const matching = summary.items.filter(({ id }) => picked.includes(id));
+    return matching.length > 0 ? matching : summary.items.slice(-1);
+  }, [summary, picked]);
+  const rows = useMemo(() => entryRows(chosen, asMean), [chosen, asMean]);
 
   function moveTo(index: number): void {
     setAt(index);
@@ -92,23 +87,14 @@ function Entry({ record }: { record: ClassRecord }): ReactElement {
         keyOf={({ student }) => student.id}
         head={[t`By school number`, t`Out of 100`]}
         toneOf={(_row, index) => (index === at ? 'warning' : undefined)}
-        renderRow={({ student, values }, index) => (
-          <Touch
-            role="radio"
-            aria-checked={index === at}
-            aria-label={[fullName(student), student.schoolNo, ...values.map(formatNumber)].join(', ')}
-            onPress={() => setAt(index)}
-            style={[layout.row, styles.row]}
-          >
-            <StudentName student={student} position={index + 1} />
-            <Text
-              variant={values.length > 2 ? 'title' : 'display'}
-              color={index < at ? 'muted' : 'navy'}
-              style={styles.values}
-            >
-              {values.map(formatNumber).join('   ')}
-            </Text>
-          </Touch>
+        renderRow={(row, index) => (
+          <EokulRow
+            row={row}
+            index={index}
+            isCurrent={index === at}
+            isEntered={index < at}
+            onSelect={setAt}
+          />
         )}
         header={
           <>
@@ -140,8 +126,3 @@ export function EokulScreen(): ReactElement {
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: space.xs },
-  values: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
-});

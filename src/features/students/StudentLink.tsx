@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { layout } from '@/components/layout';
 import { Touch } from '@/components/Touch';
 import { formatDay } from '@/lib/dates';
@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** A student's name in a table, as a link. */
-export function StudentLink({
+export const StudentLink = memo(function StudentLink({
   student,
   position,
   detail,
@@ -48,4 +48,4 @@ export function StudentLink({
       {children}
     </Touch>
   );
-}
+});

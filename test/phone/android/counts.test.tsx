@@ -10,6 +10,19 @@ const ALLOWED_SCANS = /^SCAN (SchoolYear|(SchoolClass|ReplacedData) USING COVERI
 
 const takeStatements = () => databaseFile.driver.log.splice(0);
 
+/** Presses a control, and returns the last names of the students whose rows rendered. */
+async function listRenderedStudents(controlName, role = 'button') {
+  // A view gets a new props object each time that it is rendered.
+  const listRowProps = () => screen.getAllByLabelText(LAST_NAME_PATTERN).map(({ props }) => props);
+  const previousProps = listRowProps();
+  await pressControl(controlName, role);
+
+  const renderedNames = listRowProps()
+    .filter((props) => !previousProps.includes(props))
+    .map((props) => LAST_NAME_PATTERN.exec(props['aria-label'] ?? props.accessibilityLabel)[0]);
+  return [...new Set(renderedNames)];
+}
+
 describe.each([
   ['a mark', '/class/[classId]/assess', buildCellName(3)],
   ['a participation tap in the grid', '/class/[classId]/assess', `Plus for ${STUDENT_NAME}`],
@@ -22,15 +35,7 @@ describe.each([
   });
 
   test('re-renders one row', async () => {
-    // A view gets a new props object each time that it is rendered.
-    const listRowProps = () => screen.getAllByLabelText(LAST_NAME_PATTERN).map(({ props }) => props);
-    const previousProps = listRowProps();
-    await pressControl(controlName);
-
-    const renderedNames = listRowProps()
-      .filter((props) => !previousProps.includes(props))
-      .map((props) => LAST_NAME_PATTERN.exec(props['aria-label'] ?? props.accessibilityLabel)[0]);
-    expect([...new Set(renderedNames)]).toEqual(['ŞAHİNOĞLU1X']);
+    expect(await listRenderedStudents(controlName)).toEqual(['ŞAHİNOĞLU1X']);
   });
 
   test('runs one statement', async () => {
@@ -38,6 +43,18 @@ describe.each([
     await pressControl(controlName);
     expect(takeStatements().map(({ sql }) => sql)).toEqual([expect.stringMatching(/^insert into/)]);
   });
+});
+
+test('ticking a student for a behaviour entry re-renders one row', async () => {
+  await seedSchool();
+  await launchApp(buildHref('/class/[classId]/behaviour'));
+  expect(await listRenderedStudents(new RegExp(STUDENT_NAME), 'checkbox')).toEqual(['ŞAHİNOĞLU1X']);
+});
+
+test('the next student in e-Okul entry re-renders two rows', async () => {
+  await seedSchool();
+  await launchApp(buildHref('/class/[classId]/e-okul'));
+  expect(await listRenderedStudents('Next student')).toEqual(['ŞAHİNOĞLU0X', 'ŞAHİNOĞLU1X']);
 });
 
 async function recordStatementsByRoute(studentCount) {

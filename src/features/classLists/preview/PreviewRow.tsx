@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
@@ -18,7 +18,7 @@ interface Props {
   match: Match;
   problem?: Problem;
   onChange: (row: ListRow) => void;
-  onDrop: () => void;
+  onDrop: (row: ListRow) => void;
 }
 
 const MIN_NAME_WIDTH = 88;
@@ -43,7 +43,7 @@ function describeMatch({ status, student, fields }: Match, isByName: boolean): [
   return [t`Updated: ${before} → ${after}`, 'primary'];
 }
 
-export function PreviewRow({ row, position, match, problem, onChange, onDrop }: Props): ReactElement {
+function PreviewRowView({ row, position, match, problem, onChange, onDrop }: Props): ReactElement {
   const { textScale } = useLayout();
   const { student, status } = match;
   // Only one of the two has a number, so the name alone joined them.
@@ -87,7 +87,7 @@ export function PreviewRow({ row, position, match, problem, onChange, onDrop }: 
           </View>
         </View>
         <View style={styles.drop}>
-          <IconButton icon="x" label={t`Drop row ${position}`} onPress={onDrop} />
+          <IconButton icon="x" label={t`Drop row ${position}`} onPress={() => onDrop(row)} />
         </View>
       </View>
       <Text variant={problem || status === 'unsure' ? 'label' : 'tag'} color={color}>
@@ -109,6 +109,12 @@ export function PreviewRow({ row, position, match, problem, onChange, onDrop }: 
     </View>
   );
 }
+
+/** Each keystroke recomputes every row's `match` and `problem`, so props compare by value. Handlers must be stable. */
+export const PreviewRow = memo(
+  PreviewRowView,
+  (before, after) => JSON.stringify(before) === JSON.stringify(after),
+);
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: 6 },

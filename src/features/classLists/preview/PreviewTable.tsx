@@ -5,7 +5,8 @@ import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import type { ListRef } from '@/components/useListScrolling';
 import { Table } from '@/components/Table';
-import { listRows } from '../reading/listRows';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { type ListRow, listRows } from '../reading/listRows';
 import { studentCount } from '../wording';
 import { type DraftProps, ListSummary, MissingStudents } from './ListSummary';
 import { PreviewRow } from './PreviewRow';
@@ -22,6 +23,13 @@ export function PreviewTable({ header, ref, ...props }: Props): ReactElement {
     onChange,
   } = props;
   const keys = rows.map(({ key }) => key);
+
+  const replaceRow = useStableCallback((edited: ListRow) =>
+    onChange({ rows: rows.map((row) => (row.key === edited.key ? edited : row)) }),
+  );
+  const dropRow = useStableCallback(({ key }: ListRow) =>
+    onChange({ rows: rows.filter((row) => row.key !== key) }),
+  );
 
   function addRow(): void {
     const key = Math.max(found.rows.length, ...keys) + 1;
@@ -50,8 +58,8 @@ export function PreviewTable({ header, ref, ...props }: Props): ReactElement {
             position={index + 1}
             match={matches[index]}
             problem={problems[index]}
-            onChange={(edited) => onChange({ rows: rows.map((other) => (other === row ? edited : other)) })}
-            onDrop={() => onChange({ rows: rows.filter((other) => other !== row) })}
+            onChange={replaceRow}
+            onDrop={dropRow}
           />
         )
       }
