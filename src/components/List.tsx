@@ -12,6 +12,7 @@ import { FlatList, type ListRenderItemInfo, StyleSheet, View, type ViewToken } f
 import { useLayout } from '@/hooks/useLayout';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { space } from '@/theme/tokens';
+import { ListCell, renderListScrollView } from './listViews';
 import { type ListRef, useListScrolling } from './useListScrolling';
 
 interface ListContent {
@@ -67,6 +68,8 @@ const ListScroller = memo(function ListScroller({
       data={keys}
       keyExtractor={extractKey}
       renderItem={renderListItem}
+      renderScrollComponent={renderListScrollView}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={ListHeader}
       ListFooterComponent={ListFooter}
       ListFooterComponentStyle={styles.end}

@@ -49,6 +49,25 @@ test('a list keeps its scroll position under a profile and behind another tab', 
   await expect(studentLink).toBeInViewport();
 });
 
+for (const [tabName, route, rowName] of [
+  ['Students', 'students', /^Actions for .*120X/],
+  ['Assess', 'assess', /^Plus for .*120X/],
+])
+  test(`the ${tabName} tab shows its rows again after it is left during a scroll`, async ({ page }) => {
+    await openClass(page, route);
+    const row = button(page, rowName);
+    await scrollUntilInViewport(page, row);
+    await row.evaluate(async (element) => {
+      element.scrollIntoView({ block: 'start' });
+      await new Promise((resolve) => addEventListener('scroll', resolve, { capture: true, once: true }));
+      document.querySelector('[role=tab][aria-label=Tasks]').click();
+    });
+    // The last scroll event follows 100 ms after the scrolling stops.
+    await page.waitForTimeout(300);
+    await openTab(page, tabName);
+    await expect(row).toBeInViewport();
+  });
+
 test('Confirm scrolls to a red row at the end of a list of 80', async ({ page }) => {
   await openClass(page, 'students', { students: [] });
   await tap(page, 'Import list');

@@ -18,6 +18,7 @@ interface ScrollerProps {
   /** The size of all the cells together. */
   contentWidth: number;
   contentHeight: number;
+  /** These three are not called while the screen is hidden, when sizes and offsets can read 0. */
   onScrollX: (offset: number) => void;
   onScrollY: (offset: number) => void;
   onViewportHeight: (height: number) => void;
@@ -33,7 +34,8 @@ const GridScroller = memo(function GridScroller(props: ScrollerProps): ReactElem
       headTransform: [{ translateX: Animated.multiply(x, -1) }],
       onColumnsScroll: Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x } } }], {
         useNativeDriver: true,
-        listener: ({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x),
+        listener: ({ nativeEvent }) =>
+          nativeEvent.layoutMeasurement.width > 0 && onScrollX(nativeEvent.contentOffset.x),
       }),
     };
   }, [onScrollX]);
@@ -56,7 +58,9 @@ const GridScroller = memo(function GridScroller(props: ScrollerProps): ReactElem
           nativeEvent.layout.height > 0 && onViewportHeight(nativeEvent.layout.height)
         }
         scrollEventThrottle={1}
-        onScroll={({ nativeEvent }) => onScrollY(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) =>
+          nativeEvent.layoutMeasurement.height > 0 && onScrollY(nativeEvent.contentOffset.y)
+        }
         contentContainerStyle={styles.across}
       >
         <View style={[styles.pinned, { width: pinnedWidth, height: contentHeight }]}>
