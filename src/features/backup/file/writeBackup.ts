@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { sum } from '@/lib/collections';
 import type { Db } from '@/lib/db/database';
 import { type Progress, rowCounter } from '../progress';
@@ -23,21 +23,23 @@ function escaped(json: string): string {
   );
 }
 
-type Batch = [json: string, count: number, lastRowId: number];
-
-/** SQLite writes the JSON, so no row becomes an object. */
-async function readBatch(db: Db, source: BackupTable, afterRowId: number): Promise<Batch> {
-  const [batch] =
-    await db.values<Batch>(sql`select json_group_array(json_array(${columnList(source)})), count(*), max(place)
-    from (select rowid as place, * from ${source.table} where rowid > ${afterRowId} order by rowid limit ${BATCH_ROWS})`);
-  return batch as Batch;
+function selectBatch({ table }: BackupTable, afterRowId: number): SQL {
+  return sql`select rowid as rowId, * from ${table} where rowid > ${afterRowId} order by rowid limit ${BATCH_ROWS}`;
 }
 
-/** Hands over a backup file piece by piece. The same data and time give the same text. */
+async function selectValue<T>(db: Db, query: SQL): Promise<T> {
+  const [value] = await db.get<[T]>(query);
+  return value;
+}
+
+/**
+ * Calls `emit` with one query per piece of a backup file; the query's value is the piece's text. SQLite
+ * writes the JSON, so no row becomes an object. The same data and time give the same text.
+ */
 export async function writePieces(
   db: Db,
   createdAt: number,
-  emit: (piece: string) => unknown,
+  emit: (pieceQuery: SQL) => unknown,
   progress?: Progress,
 ): Promise<void> {
   const counts = await countRows(db);
@@ -47,21 +49,29 @@ export async function writePieces(
   for (const [index, source] of BACKUP_TABLES.entries()) {
     pending += `${index ? ',' : ''}"${source.name}":{"columns":${JSON.stringify(columnNames(source))},"rows":[`;
     let afterRowId = 0;
-    for (let done = 0; done < (counts.get(source.table) ?? 0); done += BATCH_ROWS) {
-      const [json, count, lastRowId] = await readBatch(db, source, afterRowId);
-      await emit(`${pending}${done ? ',' : ''}${escaped(json.slice(1, -1))}`);
+    const rowCount = counts.get(source.table) ?? 0;
+    for (let done = 0; done < rowCount; done += BATCH_ROWS) {
+      const batch = selectBatch(source, afterRowId);
+      await emit(
+        sql`select ${done ? ',' : pending} || group_concat(json_array(${columnList(source)})) from (${batch})`,
+      );
       pending = '';
-      afterRowId = lastRowId;
-      advance(count);
+      afterRowId = await selectValue(db, sql`select max(rowId) from (${batch})`);
+      advance(Math.min(BATCH_ROWS, rowCount - done));
     }
     pending += ']}';
   }
-  await emit(`${pending}}}`);
+  await emit(sql`select ${pending + '}}'}`);
 }
 
 export async function writeBackup(db: Db, createdAt: number, progress?: Progress): Promise<string> {
   const pieces: string[] = [];
-  await writePieces(db, createdAt, (piece) => pieces.push(piece), progress);
+  await writePieces(
+    db,
+    createdAt,
+    async (pieceQuery) => pieces.push(escaped(await selectValue(db, pieceQuery))),
+    progress,
+  );
   // A file that could not be restored must not take the place of one that can.
   checkSize(sum(pieces.map((piece) => piece.length)));
   return pieces.join('');

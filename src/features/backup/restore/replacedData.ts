@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '@/lib/db/database';
 import { replacedData } from '@/lib/db/schema';
 import { writePieces } from '../file/writeBackup';
@@ -13,7 +13,7 @@ export async function listReplaced(db: Db): Promise<number[]> {
   return rows.map((row) => row.at);
 }
 
-/** Keeps the present records as a backup inside the database. */
+/** Keeps the present records as a backup inside the database. Its text never passes through JavaScript. */
 export async function keepAsReplaced(db: Db, progress: Progress): Promise<void> {
   const [newest = 0] = await listReplaced(db);
   const replacedAt = Math.max(Date.now(), newest + 1);
@@ -21,7 +21,8 @@ export async function keepAsReplaced(db: Db, progress: Progress): Promise<void> 
   await writePieces(
     db,
     replacedAt,
-    (piece) => db.insert(replacedData).values({ replacedAt, position: position++, piece }),
+    (pieceQuery) =>
+      db.insert(replacedData).values({ replacedAt, position: position++, piece: sql`(${pieceQuery})` }),
     progress,
   );
 }
