@@ -1,15 +1,10 @@
-// A hidden screen can report a size and scroll offset of 0. FlatList would store those values and then
-// render the wrong rows when the screen is shown again, so these views drop such events.
+// FlatList's scroll view and cell, without the events of a hidden screen.
 import type { ReactElement } from 'react';
 import { type CellRendererProps, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ignoreHiddenLayout, ignoreHiddenScroll } from './visibleEvents';
 
-export function renderListScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return (
-    <ScrollView
-      {...props}
-      onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
-    />
-  );
+export function renderListScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} onScroll={ignoreHiddenScroll(props.onScroll)} />;
 }
 
 export function ListCell({
@@ -20,7 +15,5 @@ export function ListCell({
 }: CellRendererProps<string>): ReactElement {
   // View accepts onFocusCapture, which keeps a focused row mounted, but its types omit the prop.
   const viewProps = { style, onFocusCapture, children };
-  return (
-    <View {...viewProps} onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)} />
-  );
+  return <View {...viewProps} onLayout={ignoreHiddenLayout(onLayout)} />;
 }

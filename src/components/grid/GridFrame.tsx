@@ -1,41 +1,53 @@
-import { createContext, memo, type ReactElement, type ReactNode, use, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { Animated, type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors } from '@/theme/tokens';
 import { layout } from '../layout';
+import { ignoreHiddenLayout, ignoreHiddenScroll } from '../visibleEvents';
 
-type Slots = Record<'corner' | 'heads' | 'pinnedColumn' | 'cells', ReactNode>;
-
-/** Carries the content past the scroll views, so that a changed cell does not re-render them. */
-const SlotContext = createContext({} as Slots);
-
-function Slot({ name }: { name: keyof Slots }): ReactNode {
-  return use(SlotContext)[name];
+interface HeadsProps {
+  scrollX: Animated.Value;
+  contentWidth: number;
+  children: ReactNode;
 }
 
-interface ScrollerProps {
+/** The heads follow the columns on the UI thread, so they stay aligned while JavaScript is busy. */
+const ScrolledHeads = memo(function ScrolledHeads({
+  scrollX,
+  contentWidth,
+  children,
+}: HeadsProps): ReactElement {
+  const transform = useMemo(() => [{ translateX: Animated.multiply(scrollX, -1) }], [scrollX]);
+  return (
+    <View style={styles.headViewport}>
+      <Animated.View style={[styles.across, { width: contentWidth, transform }]}>{children}</Animated.View>
+    </View>
+  );
+});
+
+interface Props extends Record<'corner' | 'heads' | 'pinnedColumn' | 'cells', ReactNode> {
   pinnedWidth: number;
   /** The size of all the cells together. */
   contentWidth: number;
   contentHeight: number;
-  /** These three are not called while the screen is hidden, when sizes and offsets can read 0. */
   onScrollX: (offset: number) => void;
   onScrollY: (offset: number) => void;
   onViewportHeight: (height: number) => void;
 }
 
-const GridScroller = memo(function GridScroller(props: ScrollerProps): ReactElement {
-  const { pinnedWidth, contentWidth, contentHeight, onScrollX, onScrollY, onViewportHeight } = props;
+/** A grid's scroll views. The pinned column and the cells share the vertical one, so they cannot slip. */
+export function GridFrame(props: Props): ReactElement {
+  const { corner, heads, pinnedColumn, cells, pinnedWidth, contentWidth, contentHeight } = props;
+  const { onScrollY, onViewportHeight } = props;
+  const onScrollX = useStableCallback(props.onScrollX);
 
-  // The heads follow the columns on the UI thread, so they stay aligned while JavaScript is busy.
-  const { headTransform, onColumnsScroll } = useMemo(() => {
+  const { scrollX, onColumnsScroll } = useMemo(() => {
     const x = new Animated.Value(0);
     return {
-      headTransform: [{ translateX: Animated.multiply(x, -1) }],
+      scrollX: x,
       onColumnsScroll: Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x } } }], {
         useNativeDriver: true,
-        listener: ({ nativeEvent }) =>
-          nativeEvent.layoutMeasurement.width > 0 && onScrollX(nativeEvent.contentOffset.x),
+        listener: ignoreHiddenScroll(({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)),
       }),
     };
   }, [onScrollX]);
@@ -43,29 +55,19 @@ const GridScroller = memo(function GridScroller(props: ScrollerProps): ReactElem
   return (
     <View style={styles.grid}>
       <View style={styles.head}>
-        <View style={[styles.pinned, { width: pinnedWidth }]}>
-          <Slot name="corner" />
-        </View>
-        <View style={styles.headViewport}>
-          <Animated.View style={[styles.across, { width: contentWidth, transform: headTransform }]}>
-            <Slot name="heads" />
-          </Animated.View>
-        </View>
+        <View style={[styles.pinned, { width: pinnedWidth }]}>{corner}</View>
+        <ScrolledHeads scrollX={scrollX} contentWidth={contentWidth}>
+          {heads}
+        </ScrolledHeads>
       </View>
       <ScrollView
         testID="grid-rows"
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.height > 0 && onViewportHeight(nativeEvent.layout.height)
-        }
+        onLayout={ignoreHiddenLayout(({ nativeEvent }) => onViewportHeight(nativeEvent.layout.height))}
         scrollEventThrottle={1}
-        onScroll={({ nativeEvent }) =>
-          nativeEvent.layoutMeasurement.height > 0 && onScrollY(nativeEvent.contentOffset.y)
-        }
+        onScroll={ignoreHiddenScroll(({ nativeEvent }) => onScrollY(nativeEvent.contentOffset.y))}
         contentContainerStyle={styles.across}
       >
-        <View style={[styles.pinned, { width: pinnedWidth, height: contentHeight }]}>
-          <Slot name="pinnedColumn" />
-        </View>
+        <View style={[styles.pinned, { width: pinnedWidth, height: contentHeight }]}>{pinnedColumn}</View>
         <Animated.ScrollView
           testID="grid-columns"
           horizontal
@@ -76,28 +78,10 @@ const GridScroller = memo(function GridScroller(props: ScrollerProps): ReactElem
           scrollEventThrottle={1}
           onScroll={onColumnsScroll}
         >
-          <Slot name="cells" />
+          {cells}
         </Animated.ScrollView>
       </ScrollView>
     </View>
-  );
-});
-
-/** A grid's scroll views. The pinned column and the cells share the vertical one, so they cannot slip. */
-export function GridFrame({
-  slots,
-  onScrollX,
-  onScrollY,
-  ...rest
-}: ScrollerProps & { slots: Slots }): ReactElement {
-  return (
-    <SlotContext value={slots}>
-      <GridScroller
-        {...rest}
-        onScrollX={useStableCallback(onScrollX)}
-        onScrollY={useStableCallback(onScrollY)}
-      />
-    </SlotContext>
   );
 }
 

@@ -108,12 +108,10 @@ export function PinnedGrid<R, C>(props: Props<R, C>): ReactElement {
       onScrollX={onScrollX}
       onScrollY={rowWindow.onScroll}
       onViewportHeight={setViewportHeight}
-      slots={{
-        corner,
-        heads,
-        pinnedColumn: rowElements.map(({ pinned }) => pinned),
-        cells: rowElements.map(({ cells }) => cells),
-      }}
+      corner={corner}
+      heads={heads}
+      pinnedColumn={rowElements.map(({ pinned }) => pinned)}
+      cells={rowElements.map(({ cells }) => cells)}
     />
   );
 }
