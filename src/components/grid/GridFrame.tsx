@@ -51,6 +51,11 @@ export function GridFrame(props: Props): ReactElement {
       }),
     };
   }, [onScrollX]);
+  // A new object or array prop, children included, makes Animated reattach its native scroll event.
+  const contentSize = useMemo(
+    () => ({ width: contentWidth, height: contentHeight }),
+    [contentWidth, contentHeight],
+  );
 
   return (
     <View style={styles.grid}>
@@ -74,11 +79,11 @@ export function GridFrame(props: Props): ReactElement {
           bounces={false}
           tabIndex={0}
           style={layout.fill}
-          contentContainerStyle={{ width: contentWidth, height: contentHeight }}
+          contentContainerStyle={contentSize}
           scrollEventThrottle={1}
           onScroll={onColumnsScroll}
         >
-          {cells}
+          <>{cells}</>
         </Animated.ScrollView>
       </ScrollView>
     </View>
