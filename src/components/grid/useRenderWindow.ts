@@ -9,6 +9,8 @@ interface RenderWindow {
 }
 
 const OVERSCAN_STEP = 6;
+/** A scroll moves the window by this many items at a time, few enough to mount within two frames. */
+const SCROLL_STEP = 3;
 const IDLE_DELAY_MS = 100;
 
 function useStableSpan({ first, end }: Span): Span {
@@ -37,18 +39,18 @@ export function useRenderWindow(axis: Axis, maxOverscan: number): RenderWindow {
   useEffect(() => () => clearTimeout(idleTimer.current), []);
 
   function handleScroll(offset: number): void {
-    const overscanSize = overscan * itemSize;
+    const stepSize = Math.min(SCROLL_STEP, overscan / 2) * itemSize;
     const moveWindow = (): void => {
       requestedOffset.current = offset;
       setWindowOffset(offset);
     };
 
     clearTimeout(idleTimer.current);
-    if (Math.abs(offset - windowOffset) >= overscanSize - itemSize) {
+    if (Math.abs(offset - windowOffset) >= (overscan - 1) * itemSize) {
       // The viewport has reached the window's last item. A small window fills it soonest.
       moveWindow();
       setOverscan(Math.min(maxOverscan, OVERSCAN_STEP));
-    } else if (Math.abs(offset - requestedOffset.current) >= overscanSize / 2) {
+    } else if (Math.abs(offset - requestedOffset.current) >= stepSize) {
       startTransition(moveWindow);
     } else {
       idleTimer.current = setTimeout(() => startTransition(moveWindow), IDLE_DELAY_MS);
