@@ -28,8 +28,8 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-  // The back button exists only on Android, and the counts are the same on both platforms.
-  testPathIgnorePatterns: platform === 'android' ? [] : ['<rootDir>/test/phone/android/'],
+  // Tests that are the same on both platforms, such as the counts, also run only from android/.
+  testPathIgnorePatterns: [`<rootDir>/test/phone/${platform === 'android' ? 'ios' : 'android'}/`],
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(js|tsx?)$`]: [
       '<rootDir>/test/support/esbuildTransformer.js',

@@ -1,10 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from 'expo-router/react-navigation';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLayout } from '@/hooks/useLayout';
+import { useStepBack } from '@/hooks/useStepBack';
 import { goBack } from '@/lib/navigation';
 import { colors, PAGE_MAX_WIDTH, space } from '@/theme/tokens';
 import { IconButton } from './Button';
@@ -32,7 +31,7 @@ interface HeaderProps {
   /** One muted line of context. */
   subtitle?: string;
   actions?: ReactNode;
-  /** Replaces going back a route, for the header's button and for Android's. */
+  /** Returns to the previous step of this route, instead of leaving the route. */
   onBack?: () => void;
 }
 
@@ -43,12 +42,7 @@ export const PageHeader = memo(function PageHeader({
   onBack,
 }: HeaderProps): ReactElement {
   const { gutter } = useLayout();
-  const navigation = useNavigation();
-  useHardwareBack(() => {
-    if (!onBack || !navigation.isFocused()) return false;
-    onBack();
-    return true;
-  });
+  useStepBack(onBack);
   return (
     <View style={[styles.column, styles.header, { paddingHorizontal: gutter - 14 }]}>
       <IconButton icon="arrow-left" label={t`Back`} color="text" onPress={onBack ?? goBack} />

@@ -56,6 +56,22 @@ test('acceptance 5: a scanned list of 10 gives 10 editable rows and 10 students'
   expect(saved.slice(0, 2).map(([, firstName]) => firstName)).toEqual(['ADA', 'Düzeltilmiş']);
 });
 
+test('leaving the scanner asks before it discards a photographed page', async ({
+  page,
+  browser,
+  context,
+}) => {
+  await setCameraImage(browser, schoolListHtml(schoolClasses(1, 10)));
+  await context.grantPermissions(['camera']);
+  await page.goto('/');
+  await tap(page, /^Scan/);
+  await takePhoto(page);
+  await expect(button(page, 'Continue')).toBeEnabled();
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await expect(button(page, 'Restore a backup')).toBeVisible();
+});
+
 test('a blank page suggests better light, and a second page adds its students', async ({
   page,
   browser,

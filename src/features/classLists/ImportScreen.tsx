@@ -4,7 +4,6 @@ import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { Loaded } from '@/components/Loaded';
 import { classTitle } from '@/features/classes/classTitle';
 import { useRead } from '@/hooks/useRead';
-import { goBack } from '@/lib/navigation';
 import { FoundClasses } from './preview/FoundClasses';
 import type { FoundClass } from './reading/types';
 import { type ImportTargets, loadTargets } from './repository';
@@ -54,7 +53,7 @@ function ImportSteps({
     <Suspense>
       <Scanner
         {...shared}
-        onBack={start === 'camera' ? goBack : showSources}
+        onBack={start === 'camera' ? undefined : showSources}
         onOtherSource={showSources}
         onManualEntry={() =>
           classId ? router.dismissTo(`/class/${classId}/students`) : router.replace('/class/new')

@@ -4,7 +4,6 @@ import { ReorderPage } from '@/components/ReorderPage';
 import { useClassId } from '@/features/classes/useClass';
 import { useWrite } from '@/hooks/useWrite';
 import { idsOf } from '@/lib/collections';
-import { goBack } from '@/lib/navigation';
 import { reorderStudents } from './repository';
 import { fullName } from './student';
 import { useStudents } from './useStudents';
@@ -20,7 +19,6 @@ export function ReorderScreen(): ReactElement {
             .filter(({ active }) => active)
             .map((student) => ({ id: student.id, label: fullName(student) }))}
           onChange={(items) => write((db) => reorderStudents(db, classId, idsOf(items)))}
-          onDone={goBack}
         />
       )}
     </Loaded>

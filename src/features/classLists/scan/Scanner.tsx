@@ -19,7 +19,8 @@ import { Viewfinder } from './Viewfinder';
 interface Props {
   subtitle: string;
   onRead: (classes: FoundClass[]) => void;
-  onBack: () => void;
+  /** Omitted where the scanner is the route's first step. */
+  onBack?: () => void;
   onOtherSource: () => void;
   onManualEntry: () => unknown;
 }
@@ -34,7 +35,7 @@ export default function Scanner({ subtitle, onRead, onBack, ...waysOut }: Props)
   const header = {
     title: t`Scan a list`,
     subtitle,
-    onBack: async () => (pages.length === 0 || (await confirmDiscard())) && leave(onBack),
+    onBack: onBack && (async () => (pages.length === 0 || (await confirmDiscard())) && leave(onBack)),
   };
 
   if (!permission?.granted)
