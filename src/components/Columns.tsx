@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useColumnCount } from '@/hooks/useLayout';
 
 /** Lays its children out in as many equal columns of at least `minWidth` as fit, up to `most`. */
 export function Columns({
@@ -12,7 +12,7 @@ export function Columns({
   most?: number;
   children: ReactNode;
 }): ReactElement {
-  const count = Math.min(most, Math.max(1, Math.floor(useLayout().contentWidth / minWidth)));
+  const count = Math.min(most, useColumnCount(minWidth));
   return (
     <View style={styles.columns}>
       {Children.map(

@@ -31,3 +31,8 @@ export function useLayout(): Layout {
     textScale: factor * Math.min(Math.max(fontScale, 1), MAX_SYSTEM_SCALE),
   };
 }
+
+/** How many columns of at least `minWidth` fit between a page's gutters. */
+export function useColumnCount(minWidth: number): number {
+  return Math.max(1, Math.floor(useLayout().contentWidth / minWidth));
+}

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from '@/components/List';
-import { useLayout } from '@/hooks/useLayout';
+import { useColumnCount } from '@/hooks/useLayout';
 import { idsOf, range } from '@/lib/collections';
 import type { Day } from '@/lib/dates';
 import { space } from '@/theme/tokens';
@@ -21,7 +21,7 @@ interface Props {
 
 /** The class cards, in as many columns as fit. */
 export function ClassList({ home: { classes, lessons, dueTasks }, today, header }: Props): ReactElement {
-  const columnCount = Math.max(1, Math.floor(useLayout().contentWidth / MIN_CARD_WIDTH));
+  const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const lines = useMemo(
     () =>
       classes.flatMap((_, index) =>
