@@ -100,6 +100,18 @@ test.each([
   expect(documentOf(material).sheets[0].heading[1]).toBe(expected);
 });
 
+test.each([
+  ['Fen Bilimleri', 'FEN BİLİMLERİ'],
+  ['Matematik', 'MATEMATİK'],
+  ['Müzik', 'MÜZİK'],
+  ['Science', 'SCIENCE'],
+  ['Biology', 'BIOLOGY'],
+])('an English heading capitalises the subject %s as %s', async (subject, expected) => {
+  activateLanguage('en');
+  const material = await materialOf({ ...marked(1, scaleOf(1)), subject });
+  expect(documentOf(material).sheets[0].heading[1]).toContain(`7-A ${expected} COURSE`);
+});
+
 test('40 criteria with the longest titles lie on their side, with a key that gives the titles in full', async () => {
   const criteria = scaleOf(40).criteria.map((criterion) => ({
     ...criterion,

@@ -12,9 +12,14 @@ import { dotted, fold } from '@/lib/text';
 
 export const DOTTED_LINE = '.'.repeat(40);
 
+const TURKISH_LETTER = /[çğıöşüÇĞİÖŞÜ]/;
+// Parts of the subject, school and task names that have no Turkish letter.
+const TURKISH_STEM =
+  /bilim|bilgi|matematik|fizik|kimya|oloji|tarih|edebiyat|lisesi|ilkokul|hatip|koleji|dersi\b|projesi|listesi/i;
+
 /** Turkish names keep their dotted İ in an English sheet too. */
 function capitals(text: string): string {
-  const isTurkish = i18n.locale === 'tr' || /[çğıöşüÇĞİÖŞÜ]/.test(text);
+  const isTurkish = i18n.locale === 'tr' || TURKISH_LETTER.test(text) || TURKISH_STEM.test(text);
   return (isTurkish ? text.replace(/i/g, 'İ') : text).toUpperCase();
 }
 
