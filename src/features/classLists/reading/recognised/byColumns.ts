@@ -121,11 +121,11 @@ function isCounterAndNumbers(run: Run): boolean {
   return run.length >= 2 * SHORTEST_COLUMN && startsAsCounter && !isSequence(textsOf(run));
 }
 
-/** Whether an ascending counter skips a value, which means that the page has more rows than its cells. */
+/** Whether an ascending counter skips a value or starts at 2, so that the page has more rows than its cells. */
 function hasGap(counter: Run): boolean {
   const values = textsOf(counter).map(Number);
   const steps = values.slice(1).map((value, index) => value - (values[index] ?? NaN));
-  return steps.every((step) => step >= 1) && steps.some((step) => step > 1);
+  return steps.every((step) => step >= 1) && (values[0] === 2 || steps.some((step) => step > 1));
 }
 
 function linesUp({ numbers, names }: Panel): boolean {
