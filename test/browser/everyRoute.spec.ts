@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import { routePatterns } from '../support/routeFiles';
 import { control, expect, test } from './support/app';
 import { findLayoutFaults } from './support/layoutFaults';
-import { listRoutePatterns, loadSampleSchool, waitUntilLoaded } from './support/routes';
+import { loadSampleSchool, waitUntilLoaded } from './support/routes';
 
 test.use({ locale: 'tr-TR' });
 test.describe.configure({ timeout: 300_000 });
@@ -38,7 +39,7 @@ test('every route is accessible in Turkish at the largest text size, on a small 
   const toUrl = await loadSampleSchool(page);
   await page.goto('/settings');
   await control(page, 'radio', 'En büyük').click();
-  for (const pattern of listRoutePatterns()) {
+  for (const pattern of [...routePatterns, '/no-such-route']) {
     await page.goto(toUrl(pattern));
     await waitUntilLoaded(page);
     expect.soft(await findAxeViolations(page), pattern).toEqual([]);

@@ -2,7 +2,7 @@ import { CRASH_TITLE, launchApp, pressControl } from './support/app';
 import { screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { databaseFile } from './support/nativeSqlite';
-import { routePatterns } from './support/routes';
+import { routePatterns } from '../support/routeFiles';
 import { buildHref, inspectEveryRoute, seedSchool } from './support/school';
 
 const STUDENT = /ŞAHİNOĞLU1X/;

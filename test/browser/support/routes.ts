@@ -1,13 +1,4 @@
-import { readdirSync } from 'node:fs';
 import { expect, sql } from './app';
-
-/** The URL pattern of every screen in app/, such as /class/[classId]/assess. */
-export function listRoutePatterns() {
-  return readdirSync('app', { recursive: true })
-    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map((file) => `/${file.replace('(tabs)/', '').replace(/(\/?index)?\.tsx$/, '')}`)
-    .sort();
-}
 
 /** Loads the sample school and returns a function that turns a route pattern into a URL with its records. */
 export async function loadSampleSchool(page) {

@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openDatabase } from '@/lib/db/database';
 import { scaleOf, seedStatements, studentsOf, times } from '../../support/classSeed';
+import { routePatterns } from '../../support/routeFiles';
 import { navigateTo, TODAY } from './app';
 import { databaseFile } from './nativeSqlite';
-import { routePatterns } from './routes';
 
 const ROUTE_PARAMS = { classId: 'class', studentId: 'class-student-1', taskId: 'class-task-0' };
 const QUERY_STRINGS = {
