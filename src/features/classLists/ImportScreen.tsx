@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
-import { Loaded } from '@/components/Loaded';
+import { Loaded, Skeleton } from '@/components/Loaded';
+import { Page } from '@/components/Page';
 import { classTitle } from '@/features/classes/classTitle';
 import { useRead } from '@/hooks/useRead';
 import { FoundClasses } from './preview/FoundClasses';
@@ -50,7 +51,13 @@ function ImportSteps({
     return <Paste {...shared} text={pasted} onChangeText={setPasted} onBack={showSources} />;
   if (step !== 'camera') return <Sources {...shared} opensPicker={step === 'picker'} onOpen={setStep} />;
   return (
-    <Suspense>
+    <Suspense
+      fallback={
+        <Page title={t`Scan a list`} subtitle={shared.subtitle}>
+          <Skeleton />
+        </Page>
+      }
+    >
       <Scanner
         {...shared}
         onBack={start === 'camera' ? undefined : showSources}
