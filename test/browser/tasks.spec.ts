@@ -1,5 +1,5 @@
 import { SMALL_CLASS } from '../support/smallClass';
-import { button, control, dialog, expect, field, figure, select, tap, test } from './support/app';
+import { button, control, dialog, expect, field, figure, select, tap, test, text } from './support/app';
 import { seedClasses } from './support/seed';
 
 const TASK = { title: 'Volcano', steps: '["Draft","Final"]', progress: [{}, {}, {}] };
@@ -24,6 +24,12 @@ test('a new task goes to the chosen students, with a ready rubric', async ({ pag
   await tap(page, 'Save');
   await expect(figure(page, 'Handed in', '0/2')).toBeVisible();
   await expect(button(page, 'İpek Tan')).toHaveCount(0);
+});
+
+test('a profile describes an open task by its step alone', async ({ page }) => {
+  await seedClasses(page, { ...SMALL_CLASS, tasks: [{ ...TASK, dueOn: '2027-01-20' }] });
+  await page.goto('/student/class-student-0');
+  await expect(text(page, '20 Jan 2027 · Not started')).toBeVisible();
 });
 
 test('finishing the last step hands the work in, so the student is no longer late', async ({ page }) => {

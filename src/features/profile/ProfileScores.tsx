@@ -32,7 +32,7 @@ function ScoreRow({ item, result }: { item: ScoredItem; result: Result }): React
   const state = task && progress && stateOf(task, { ...result, progress }, today());
   const detail = dotted(
     formatDay(date),
-    state && stateLook(state).label,
+    state && state !== 'open' && stateLook(state).label,
     task && progress && (state === 'open' || state === 'late') && stepName(task, progress.stepIndex),
     progress?.topic,
     scale && partLabel(scale, marks),

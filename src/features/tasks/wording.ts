@@ -18,7 +18,8 @@ export function stepName({ steps }: Task, stepsDone: number): string {
   return steps[stepsDone - 1] ?? t`Not started`;
 }
 
-export function stateLook(state: TaskState): { label: string; tone: Tone } {
+/** An open task has no label of its own: its step describes it. */
+export function stateLook(state: Exclude<TaskState, 'open'>): { label: string; tone: Tone } {
   switch (state) {
     case 'notHandedIn':
       return { label: t`Not handed in`, tone: 'danger' };
@@ -28,7 +29,5 @@ export function stateLook(state: TaskState): { label: string; tone: Tone } {
       return { label: t`Handed in`, tone: 'primary' };
     case 'late':
       return { label: t`Late`, tone: 'warning' };
-    case 'open':
-      return { label: t`In progress`, tone: 'neutral' };
   }
 }
