@@ -1,14 +1,12 @@
 import { launchApp, pressControl } from '../support/app';
 import { screen } from '@testing-library/react-native';
-import { databaseFile, resetDatabaseFile, selectRows } from '../support/nativeSqlite';
+import { resetDatabaseFile, selectRows, takeStatements } from '../support/nativeSqlite';
 import { buildCellName, buildHref, inspectEveryRoute, seedSchool, STUDENT_NAME } from '../support/school';
 
 const LAST_NAME_PATTERN = /ŞAHİNOĞLU\d+X/;
 
 // The lists of school years and of undoable restores are short, and need every row.
 const ALLOWED_SCANS = /^SCAN (SchoolYear|(SchoolClass|ReplacedData) USING COVERING INDEX)/;
-
-const takeStatements = () => databaseFile.driver.log.splice(0);
 
 /** Presses a control, and returns the last names of the students whose rows rendered. */
 async function listRenderedStudents(controlName, role = 'button') {

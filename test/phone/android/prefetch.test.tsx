@@ -1,10 +1,8 @@
 import { launchApp, pressControl, waitUntilIdle } from '../support/app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { databaseFile } from '../support/nativeSqlite';
+import { databaseFile, takeStatements } from '../support/nativeSqlite';
 import { buildCellName, buildHref, seedSchool, STUDENT_NAME } from '../support/school';
-
-const takeStatements = () => databaseFile.driver.log.splice(0);
 
 /** Jest has no layout, so the test reports the first class card as visible. */
 async function launchHome() {

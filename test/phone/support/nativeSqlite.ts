@@ -68,3 +68,6 @@ globalThis.expo.modules.ExpoSQLite = {
   defaultDatabaseDirectory: '/data/SQLite',
   ensureDatabasePathExistsAsync: async () => {},
 };
+
+/** Returns the statements that ran since the last call. */
+export const takeStatements = () => databaseFile.driver.log.splice(0);
