@@ -50,17 +50,18 @@ function ImportSteps({
   if (step === 'paste')
     return <Paste {...shared} text={pasted} onChangeText={setPasted} onBack={showSources} />;
   if (step !== 'camera') return <Sources {...shared} opensPicker={step === 'picker'} onOpen={setStep} />;
+  const onScannerBack = start === 'camera' ? undefined : showSources;
   return (
     <Suspense
       fallback={
-        <Page title={t`Scan a list`} subtitle={shared.subtitle}>
+        <Page title={t`Scan a list`} subtitle={shared.subtitle} onBack={onScannerBack}>
           <Skeleton />
         </Page>
       }
     >
       <Scanner
         {...shared}
-        onBack={start === 'camera' ? undefined : showSources}
+        onBack={onScannerBack}
         onOtherSource={showSources}
         onManualEntry={() =>
           classId ? router.dismissTo(`/class/${classId}/students`) : router.replace('/class/new')
