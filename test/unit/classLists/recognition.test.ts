@@ -84,7 +84,6 @@ test('columns that each lack a cell give only red rows when the counter skips a 
   const rowSeedsArbitrary = fc.array(fc.nat(), { minLength: 5, maxLength: 5 });
   fc.assert(
     fc.property(classArbitrary, countedLayouts, rowSeedsArbitrary, (students, layout, rowSeeds) => {
-      fc.pre(students.length >= 5);
       const columns = buildColumns(students, layout);
       // A counter without its last cell skips no value.
       columns.forEach(
@@ -94,6 +93,15 @@ test('columns that each lack a cell give only red rows when the counter skips a 
       expect(rows.filter((row) => !row.endsWith('(red)'))).toEqual([]);
     }),
   );
+});
+
+test('a skipped value is also found in a counter that is written as "1)"', () => {
+  const [rows] = readPages([
+    'S.No\n1)\n2)\n4)\n5)',
+    'Okul No\n12\n45\n230\n412',
+    'Adı Soyadı\nAli Kaya\nEce Er\nEfe Ak\nNur Su',
+  ]);
+  expect(rows).toEqual(['|Ali|Kaya (red)', '|Ece|Er (red)', '|Efe|Ak (red)', '|Nur|Su (red)']);
 });
 
 test('columns of different lengths give red rows without numbers', () => {

@@ -1,4 +1,4 @@
-import { ascendingShare, isSequence, share } from '../cells';
+import { ascendingShare, asNumber, isSequence, share } from '../cells';
 import { headingOf, mentionsParent } from '../headings';
 import type { SourceRow } from '../types';
 import { isData, type Piece } from './pieces';
@@ -123,7 +123,7 @@ function isCounterAndNumbers(run: Run): boolean {
 
 /** Whether an ascending counter skips a value or starts at 2, so that the page has more rows than its cells. */
 function hasGap(counter: Run): boolean {
-  const values = textsOf(counter).map(Number);
+  const values = textsOf(counter).map(asNumber).map(Number);
   const steps = values.slice(1).map((value, index) => value - (values[index] ?? NaN));
   return steps.every((step) => step >= 1) && (values[0] === 2 || steps.some((step) => step > 1));
 }
